@@ -1,0 +1,17 @@
+import { Text } from 'react-native';
+
+import { TYPOGRAPHY } from '../styles/theme';
+import { useColors } from '../styles/themedStyles';
+
+/** `variant` is a key of TYPOGRAPHY, and `color` is a palette token. */
+export function AppText({ variant = 'body', color = 'text', isCentered, style, ...textProps }) {
+  const colors = useColors();
+  const textAlign = isCentered ? 'center' : undefined;
+
+  return (
+    <Text
+      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { createContext, useImperativeHandle, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CENTERED_COLUMN, SIZES } from '../styles/theme';
+import { ActionBar } from './ActionBar';
+import { Screen } from './Screen';
+
+// Space between the caret and the keyboard, for the action bar and the field's error text.
+const KEYBOARD_CLEARANCE = 128;
+
+/** Maps the `name` of each mounted Field to its view. */
+export const FieldViewsContext = createContext(null);
+
+/** `ref.scrollToFirstError(errors)` shows the first Field whose `name` has a message in `errors`. */
+export function FormScreen({ ref, header, actions, isScrollEnabled = true, children }) {
+  const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
+  const [fieldViews] = useState(() => new Map());
+
+  useImperativeHandle(ref, () => ({
+    scrollToFirstError(errors) {
+      const fieldName = Object.keys(errors).find((name) => errors[name]);
+      Keyboard.dismiss();
+      fieldViews.get(fieldName)?.measureLayout(contentRef.current, (_x, y) => {
+        scrollViewRef.current?.scrollTo({ y: y - SIZES.gutter });
+      });
+    },
+  }));
+
+  return (
+    <Screen>
+      {header}
+      <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        scrollEnabled={isScrollEnabled}
+        contentContainerStyle={!actions && { paddingBottom: insets.bottom }}
+      >
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <FieldViewsContext value={fieldViews}>{children}</FieldViewsContext>
+        </View>
+      </KeyboardAwareScrollView>
+      {actions && <ActionBar>{actions}</ActionBar>}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...CENTERED_COLUMN, gap: 12, padding: SIZES.gutter },
+});
