@@ -1,0 +1,15 @@
+from alembic import context
+from sqlalchemy import NullPool, create_engine
+
+from app.core.database import build_engine_url
+from app.core.settings import DatabaseSettings, load_settings
+from app.models import Base
+
+database_url = (
+    context.config.attributes.get("database_url") or load_settings(DatabaseSettings).database_url
+)
+
+with create_engine(build_engine_url(database_url), poolclass=NullPool).connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()
