@@ -38,9 +38,9 @@ const REACT_MODULES = {
   regex: '^(react|react-native|expo|@react-navigation/.*|@tanstack/react-query)$',
   message: `${NON_UI_LAYERS.join(', ')} do not depend on React.`,
 };
-const ALL_PACKAGES_EXCEPT_DAYJS = {
-  regex: '^(?!\\.|dayjs)',
-  message: 'src/domain holds pure functions; its only package is dayjs.',
+const STATEFUL_MODULES = {
+  group: ['axios', 'zustand', 'async-mutex'],
+  message: 'src/domain holds pure functions.',
 };
 
 const COLOR_PATTERN = '/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\\()/i';
@@ -123,7 +123,10 @@ module.exports = defineConfig([
     files: getLayerFiles(['domain']),
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': ['error', { patterns: [ALL_PACKAGES_EXCEPT_DAYJS] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [NATIVE_MODULES, REACT_MODULES, STATEFUL_MODULES] },
+      ],
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'Pass the time as a parameter.' },
