@@ -6,6 +6,7 @@ export const MAX_IMAGE_BYTES = 300 * 1000;
 // Ascending. Below the first value, JPEG artefacts harm small print more than fewer pixels do.
 const QUALITIES = [0.3, 0.35, 0.4, 0.45, 0.5, 0.55, 0.6, 0.65, 0.7, 0.75, 0.8, 0.85, 0.9];
 const DOWNSCALE_FACTOR = 0.85;
+const PREVIEW_QUALITY = 0.8;
 
 /** The manipulator enlarges small images, and distorts when it is given both sides. */
 function getResize({ width, height }, maxSidePx) {
@@ -68,4 +69,10 @@ export async function compressImage({ images, files }, sourceUri, edits = {}) {
     const rejectedUris = outputUris.filter((uri) => uri !== bestImage?.uri);
     await Promise.all(rejectedUris.map((uri) => files.removeTemporary(uri)));
   }
+}
+
+/** Renders a small upright copy to crop on. It has the orientation that `compressImage` sees. */
+export async function createPreviewImage({ images }, sourceUri) {
+  const resize = getResize(await images.getSize(sourceUri), MAX_IMAGE_SIDE_PX);
+  return images.renderJpeg(sourceUri, { rotation: 0, resize, quality: PREVIEW_QUALITY });
 }

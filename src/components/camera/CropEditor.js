@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { FULL_CROP, rotateCrop } from '../../domain/crop';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCameraStyles } from '../../styles/cameraStyles';
+import { ActionBar } from '../ActionBar';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Header } from '../Header';
+import { CropArea } from './CropArea';
+
+/** Stays busy until `onConfirm({rotation, crop})` resolves, and keeps the edits if it rejects. */
+export function CropEditor({ image, onConfirm, onRetake, onClose }) {
+  const styles = useCameraStyles();
+  const [rotation, setRotation] = useState(0);
+  const [crop, setCrop] = useState(FULL_CROP);
+  const confirmation = useAsyncAction(() => onConfirm({ rotation, crop }));
+
+  function rotateImage() {
+    setRotation((rotation + 90) % 360);
+    setCrop(rotateCrop(crop));
+  }
+
+  return (
+    <>
+      <Header
+        isOverCamera
+        title="Crop document"
+        subtitle="Drag the corners to the page"
+        leftAction={{ icon: 'close', label: 'Close camera', onPress: onClose }}
+        rightAction={{ icon: 'refresh', label: 'Rotate', onPress: rotateImage }}
+      />
+      <CropArea image={image} rotation={rotation} crop={crop} onChange={setCrop} />
+      {confirmation.errorMessage && (
+        <View style={styles.controls}>
+          <Banner tone="error" title="The scan was not saved" message={confirmation.errorMessage} />
+        </View>
+      )}
+      <ActionBar isRow>
+        <Button
+          title="Retake"
+          variant="secondary"
+          isDisabled={confirmation.isRunning}
+          onPress={onRetake}
+          style={styles.cropButton}
+        />
+        <Button
+          title="Use scan"
+          icon="checkmark"
+          isLoading={confirmation.isRunning}
+          onPress={confirmation.run}
+          style={styles.cropButton}
+        />
+      </ActionBar>
+    </>
+  );
+}

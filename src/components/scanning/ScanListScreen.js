@@ -1,0 +1,87 @@
+import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { useScanningStyles } from '../../styles/scanningStyles';
+import { SIZES } from '../../styles/theme';
+import { AppText } from '../AppText';
+import { Header } from '../Header';
+import { Screen } from '../Screen';
+import { AwbEntry } from './AwbEntry';
+import { ScannerCamera } from './ScannerCamera';
+import { ScannerProblem } from './ScannerProblem';
+import { ScanNotice } from './ScanNotice';
+
+const STACKED_VIEWPORT_FRACTION = 0.2;
+const SIDE_VIEWPORT_FRACTION = 0.36;
+
+function Viewport({ scanner, height }) {
+  const styles = useScanningStyles();
+  // On a small phone the keyboard would cover the field below the camera.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  if (scanner.camera.problem)
+    return isKeyboardVisible ? null : <ScannerProblem scanner={scanner} />;
+  return (
+    <View style={[styles.viewport, { height }, isKeyboardVisible && styles.collapsedViewport]}>
+      <ScannerCamera scanner={scanner} />
+      <View style={styles.frame} />
+    </View>
+  );
+}
+
+function ListMessage({ title, message }) {
+  const styles = useScanningStyles();
+
+  return (
+    <View style={styles.listMessage}>
+      <AppText variant="title" isCentered>
+        {title}
+      </AppText>
+      <AppText color="textVariant" isCentered>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+/** Continuous scanning above a list, or beside it in landscape. `list` is FlatList props. */
+export function ScanListScreen({
+  title,
+  subtitle,
+  scanner,
+  entryTitle,
+  list,
+  emptyText,
+  children,
+}) {
+  const styles = useScanningStyles();
+  const { width, height } = useWindowDimensions();
+  const isWide = width > height && width >= SIZES.tabletMinWidth;
+  const viewportHeight = height * (isWide ? SIDE_VIEWPORT_FRACTION : STACKED_VIEWPORT_FRACTION);
+
+  return (
+    <Screen>
+      <Header title={title} subtitle={subtitle} rightAction={scanner.camera.torchAction} />
+      <View style={[styles.listBody, isWide && styles.wideListBody]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={isWide ? styles.pane : styles.scannerPane}
+          contentContainerStyle={styles.scannerPaneContent}
+        >
+          <Viewport scanner={scanner} height={viewportHeight} />
+          <AwbEntry scanner={scanner} buttonTitle={entryTitle} isLabelHidden />
+          <ScanNotice scanner={scanner} />
+        </ScrollView>
+        <FlatList
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          style={styles.listPane}
+          contentContainerStyle={[styles.listContent, isWide && styles.wideListContent]}
+          ListEmptyComponent={<ListMessage {...emptyText} />}
+          {...list}
+        />
+      </View>
+      {children}
+    </Screen>
+  );
+}
