@@ -34,3 +34,19 @@ export const MEDIA_PRESENTATION = {
   POD: { label: 'POD', icon: 'document-text-outline' },
   FAIL_PHOTO: { label: 'Photo', icon: 'image-outline' },
 };
+
+export const CLAIM_REJECTION_TEXTS = {
+  ALREADY_DONE: 'This shipment was already finished.',
+  ASSIGNED_ELSEWHERE: 'This shipment is with another agent or hub.',
+};
+
+export const REVIEW_REASON_TEXTS = {
+  CONFLICT: 'Another attempt reached the server first.',
+  REASSIGNED: 'The shipment had moved to another run sheet.',
+  COD_MISMATCH: 'The cash differs from the amount due.',
+  UNVERIFIED_AWB: 'The AWB was not in the system.',
+  NO_LOCATION: 'It was saved without a location.',
+  MOCK_LOCATION: 'The location came from another app, not from GPS.',
+  OUTSIDE_GEOFENCE: 'It was saved far from the address.',
+  CLOCK_SKEW: 'The phone’s clock was wrong.',
+};

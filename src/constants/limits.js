@@ -1,0 +1,10 @@
+export const MIN_RECEIVER_NAME_LENGTH = 2;
+export const MAX_RECEIVER_NAME_LENGTH = 60;
+export const MAX_REMARK_LENGTH = 200;
+export const MAX_PHOTO_COUNT = 3;
+export const MAX_BULK_TASK_COUNT = 50;
+export const MAX_SELF_RUN_SHEET_TASK_COUNT = 200;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 128;
+export const MAX_ACCURATE_FIX_M = 100;
+export const GEOFENCE_RADIUS_M = 500;

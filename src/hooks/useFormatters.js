@@ -1,0 +1,5 @@
+import { useAgent } from './useServices';
+
+export function useFormatters() {
+  return useAgent().formatters;
+}
