@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CENTERED_COLUMN, SIZES } from '../styles/theme';
 import { ActionBar } from './ActionBar';
+import { StatusBarBackdrop } from './Header';
 import { Screen } from './Screen';
 
 // Space between the caret and the keyboard, for the action bar and the field's error text.
@@ -14,7 +15,14 @@ const KEYBOARD_CLEARANCE = 128;
 export const FieldViewsContext = createContext(null);
 
 /** `ref.scrollToFirstError(errors)` shows the first Field whose `name` has a message in `errors`. */
-export function FormScreen({ ref, header, actions, isScrollEnabled = true, children }) {
+export function FormScreen({
+  ref,
+  header,
+  scrollingHeader,
+  actions,
+  isScrollEnabled = true,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
@@ -32,7 +40,7 @@ export function FormScreen({ ref, header, actions, isScrollEnabled = true, child
 
   return (
     <Screen>
-      {header}
+      {header ?? <StatusBarBackdrop />}
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={KEYBOARD_CLEARANCE}
@@ -40,8 +48,11 @@ export function FormScreen({ ref, header, actions, isScrollEnabled = true, child
         scrollEnabled={isScrollEnabled}
         contentContainerStyle={!actions && { paddingBottom: insets.bottom }}
       >
-        <View ref={contentRef} collapsable={false} style={styles.content}>
-          <FieldViewsContext value={fieldViews}>{children}</FieldViewsContext>
+        <View ref={contentRef} collapsable={false}>
+          {scrollingHeader}
+          <View style={styles.content}>
+            <FieldViewsContext value={fieldViews}>{children}</FieldViewsContext>
+          </View>
         </View>
       </KeyboardAwareScrollView>
       {actions && <ActionBar>{actions}</ActionBar>}

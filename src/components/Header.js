@@ -7,6 +7,14 @@ import { createThemedStyles } from '../styles/themedStyles';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** Keeps the status bar's light icons readable where no header is fixed under them. */
+export function StatusBarBackdrop() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return <View style={[styles.backdrop, { height: insets.top }]} />;
+}
+
 /** The green panel at the top of a screen, extended under the status bar. */
 export function HeaderPanel({ style, children }) {
   const styles = useStyles();
@@ -62,6 +70,14 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: SIZES.gutter,
     borderBottomLeftRadius: RADII.sheet,
     borderBottomRightRadius: RADII.sheet,
+    backgroundColor: colors.header,
+  },
+  backdrop: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
     backgroundColor: colors.header,
   },
   transparent: { backgroundColor: 'transparent' },

@@ -15,7 +15,7 @@ import { Touchable } from './Touchable';
 export function ProofImage({ media, label = MEDIA_PRESENTATION[media.kind].label, size = 92 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { data: uri } = useMediaUri(media.path);
+  const uri = useMediaUri(media.path);
   const [isExpanded, setIsExpanded] = useState(false);
   // A signature is dark ink on a transparent background.
   const isSignature = media.kind === MediaKind.SIGNATURE;

@@ -1,5 +1,4 @@
-export const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_LENGTH = 128;
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../constants/limits';
 
 /** Returns a message for each invalid field. */
 export function validateSignIn({ identifier, password }) {

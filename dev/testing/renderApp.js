@@ -1,0 +1,87 @@
+import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import App from '../../App';
+import { TYPE_PRESENTATION } from '../../src/constants/taskPresentation';
+import { getServices } from '../../src/services';
+import { createTestEnvironment } from './createTestEnvironment';
+
+export const PHONE_WIDTH = 360;
+export const TABLET_WIDTH = 1024;
+
+// Screens wait for SQLite and for HTTP requests, which are slow while other suites run.
+configure({ asyncUtilTimeout: 15 * 1000 });
+
+const restartedDevices = [];
+
+afterEach(() => {
+  restartedDevices.splice(0).forEach((device) => device.controls.terminate());
+});
+
+export function setWindowWidth(width) {
+  const size = { width, height: 800, scale: 2, fontScale: 1 };
+  Dimensions.set({ window: size, screen: size });
+}
+
+/** A string matches a whole accessible name, or the part of it before the first comma. */
+function toNamePattern(name) {
+  return name instanceof RegExp
+    ? name
+    : new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(,|$)`);
+}
+
+export function findButton(name) {
+  return screen.findByRole('button', { name: toNamePattern(name) });
+}
+
+export function queryButton(name) {
+  return screen.queryByRole('button', { name: toNamePattern(name) });
+}
+
+export async function pressButton(name) {
+  await userEvent.press(await findButton(name));
+}
+
+export async function pressTab(label) {
+  await userEvent.press(await screen.findByRole('tab', { name: new RegExp(`^${label}`) }));
+}
+
+/** Goes from Home through the run sheet list to the detail of `task`. */
+export async function openTask(task) {
+  await pressButton(TYPE_PRESENTATION[task.type].pluralLabel);
+  await pressTab('All');
+  await pressButton(new RegExp(task.awb));
+  await screen.findByText('Attempt history');
+}
+
+async function mountApp(environment) {
+  render(<App device={environment.device} />);
+  await screen.findAllByRole('heading');
+  return { ...environment, user: userEvent.setup() };
+}
+
+/**
+ * Renders the app on the real services, a test device and the fake server. Unless `isSignedIn` is
+ * false it opens on Home with `tasks` downloaded. `prepare(environment)` runs before the render.
+ */
+export async function renderApp({ tasks, isSignedIn = true, width = PHONE_WIDTH, prepare } = {}) {
+  setWindowWidth(width);
+  const environment = { ...(await createTestEnvironment({ tasks })) };
+  if (isSignedIn) {
+    environment.agent = await environment.signIn();
+    await environment.services.tracking.completeIntroduction();
+    await environment.agent.sync.syncNow();
+  }
+  await prepare?.(environment);
+  return mountApp(environment);
+}
+
+/** Ends the process of `environment` and renders the app again on the same storage. */
+export async function restartApp(environment) {
+  screen.unmount();
+  const device = await environment.device.controls.restart();
+  restartedDevices.push(device);
+  const services = getServices(device);
+  const agent = await act(() => services.session.restore());
+  return mountApp({ ...environment, device, services, agent });
+}

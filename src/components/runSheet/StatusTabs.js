@@ -1,0 +1,35 @@
+import { ScrollView, View } from 'react-native';
+
+import { useRunSheetStyles } from '../../styles/runSheetStyles';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+
+export function StatusTabs({ tabs, activeKey, onChange }) {
+  const styles = useRunSheetStyles();
+
+  return (
+    <View role="tablist">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.tabs}
+      >
+        {tabs.map(({ key, title }) => (
+          <Touchable
+            key={key}
+            role="tab"
+            label={title}
+            aria-selected={key === activeKey}
+            onPress={() => onChange(key)}
+            style={[styles.tab, key === activeKey && styles.activeTab]}
+          >
+            <AppText variant="bodyStrong" color={key === activeKey ? 'primary' : 'textVariant'}>
+              {title}
+            </AppText>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

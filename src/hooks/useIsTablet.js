@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
+import { SIZES } from '../styles/theme';
+
+export function useIsTablet() {
+  return useWindowDimensions().width >= SIZES.tabletMinWidth;
+}

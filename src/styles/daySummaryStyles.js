@@ -1,0 +1,5 @@
+import { createThemedStyles } from './themedStyles';
+
+export const useDaySummaryStyles = createThemedStyles(() => ({
+  overview: { gap: 10 },
+}));
