@@ -1,9 +1,11 @@
-const AWB_PATTERN = /^[A-Z0-9][A-Z0-9-]{3,39}$/;
+// The server accepts any printable ASCII, and a known AWB matches whatever it holds. An unknown
+// value must pass this narrower pattern, which keeps links, passwords and contact cards out.
+const NEW_AWB_PATTERN = /^(?!WWW\.)[A-Z0-9][A-Z0-9._/-]{3,39}$/;
 // Whitespace, the ASCII 29 separator of GS1 codes, and the line ending of a keyboard-wedge scanner.
 const SEPARATORS = /[\s\x00-\x1f]+/g;
 const SYMBOLOGY_PREFIX = /^\][A-Z]\d/;
 const CODE_39_DELIMITERS = /^\*(.*)\*$/;
-const PIECE_SUFFIX = /-\d{1,3}$/;
+const NUMBERED_PIECE_PATTERN = /^(.{4,})-\d{1,3}$/;
 const UPC_A_PATTERN = /^\d{12}$/;
 const WEB_URL_OR_JSON_PATTERN = /^(HTTPS?:\/\/|\{)/;
 const GROUP_SEPARATOR = '\x1d';
@@ -18,10 +20,10 @@ function normalizeValue(value) {
 
 /** Returns `awb` first, then the AWBs that a label with this barcode could also stand for. */
 export function getAwbVariants(awb) {
-  const variants = [awb, awb.replace(PIECE_SUFFIX, '')];
+  const variants = [awb, awb.replace(NUMBERED_PIECE_PATTERN, '$1')];
   // ML Kit reports an EAN-13 that starts with 0 as a 12-digit UPC-A.
   if (UPC_A_PATTERN.test(awb)) variants.push(`0${awb}`);
-  return [...new Set(variants)].filter((variant) => AWB_PATTERN.test(variant));
+  return [...new Set(variants)];
 }
 
 function splitFields(value) {
@@ -51,5 +53,5 @@ export function parseAwb(value, knownAwbs) {
   const exactValue = normalizeValue(value);
   const knownAwb = knownAwbs.has(exactValue) ? exactValue : findEmbeddedAwb(value, knownAwbs);
   if (knownAwb) return { awb: knownAwb, isKnown: true };
-  return AWB_PATTERN.test(exactValue) ? { awb: exactValue, isKnown: false } : null;
+  return NEW_AWB_PATTERN.test(exactValue) ? { awb: exactValue, isKnown: false } : null;
 }

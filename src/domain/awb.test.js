@@ -10,11 +10,16 @@ describe('a value that is the AWB itself', () => {
     ['ASCII 29 separators', ']C1\x1dDS48201734\x1d', 'DS48201734'],
     ['a trailing newline', ']C1DS48201734\r\n', 'DS48201734'],
     ['Code 39 delimiters', '*DS48201734*', 'DS48201734'],
+    ['slashes', 'blr/2027/0042', 'BLR/2027/0042'],
     ['4 characters', 'A123', 'A123'],
     ['40 characters', '9'.repeat(40), '9'.repeat(40)],
   ])('is read with %s, known or not', (_description, value, awb) => {
     expect(parseAwb(value, new Set([awb]))).toEqual({ awb, isKnown: true });
     expect(parseAwb(value, NO_AWBS)).toEqual({ awb, isKnown: false });
+  });
+
+  test('is read with any punctuation when it is known', () => {
+    expect(parseAwb('#1042+a', new Set(['#1042+A']))).toEqual({ awb: '#1042+A', isKnown: true });
   });
 
   test('outranks a derived candidate that is also known', () => {
@@ -50,6 +55,7 @@ test.each([
   ['a Wi-Fi password', 'WIFI:T:WPA;S:Lobby;P:secret123;;'],
   ['a URL without a known AWB', 'https://track.example.com/t/DS99999999'],
   ['a list of several known AWBs', '{"awbs": ["DS48201734", "DS48201790"]}'],
+  ['a web address', 'www.example.com/offers'],
   ['3 characters', 'A12'],
   ['41 characters', '9'.repeat(41)],
   ['only spaces', '     '],

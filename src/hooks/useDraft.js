@@ -1,22 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { logError } from '../utils/logError';
 import { useAgent, useDevice } from './useServices';
 
 const AUTOSAVE_DELAY_MS = 300;
-
-/** Reads a draft once for each visit: afterwards the form's state is newer than the database. */
-export function useStoredDraft(draftKey) {
-  const agent = useAgent();
-
-  return useQuery({
-    queryKey: ['storedDraft', draftKey],
-    queryFn: () => agent.drafts.get(draftKey),
-    staleTime: 'static',
-    gcTime: 0,
-  });
-}
 
 /** Holds a form's values, and stores them as a draft after each change unless `isPaused`. */
 export function useDraft({ draftKey, defaultValues, storedValues, isPaused }) {

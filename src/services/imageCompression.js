@@ -1,4 +1,5 @@
 import { FULL_CROP, getCropRectangle, getRotatedSize } from '../domain/crop';
+import { StorageError } from '../domain/errors';
 
 export const MAX_IMAGE_SIDE_PX = 1600;
 export const MAX_IMAGE_BYTES = 300 * 1000;
@@ -65,6 +66,8 @@ export async function compressImage({ images, files }, sourceUri, edits = {}) {
       maxSidePx = Math.floor(Math.max(resizedImage.width, resizedImage.height) * DOWNSCALE_FACTOR);
     }
     return bestImage;
+  } catch (cause) {
+    throw new StorageError(`Cannot write a compressed image: sourceUri=${sourceUri}`, { cause });
   } finally {
     const rejectedUris = outputUris.filter((uri) => uri !== bestImage?.uri);
     await Promise.all(rejectedUris.map((uri) => files.removeTemporary(uri)));

@@ -1,3 +1,4 @@
+import { StorageError } from '../domain/errors';
 import { compressImage, MAX_IMAGE_BYTES } from './imageCompression';
 
 const SOURCE_URI = 'source.jpg';
@@ -84,6 +85,6 @@ test('keeps only the source when an encoding fails', async () => {
     .mockImplementationOnce(renderJpeg.getMockImplementation())
     .mockRejectedValueOnce(new Error('ENOSPC'));
 
-  await expect(compressImage(encoder, SOURCE_URI)).rejects.toThrow('ENOSPC');
+  await expect(compressImage(encoder, SOURCE_URI)).rejects.toThrow(StorageError);
   expect([...encoder.storedImages.keys()]).toEqual([SOURCE_URI]);
 });

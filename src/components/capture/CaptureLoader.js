@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useTasks } from '../../hooks/useAgentQueries';
-import { useStoredDraft } from '../../hooks/useDraft';
+import { useAgentQuery, useTasks } from '../../hooks/useAgentQueries';
 import { returnToList } from '../../navigation/returnToList';
 import { EmptyState } from '../EmptyState';
 import { Header } from '../Header';
@@ -12,7 +11,7 @@ import { Screen } from '../Screen';
 export function CaptureLoader({ draftKey, Form }) {
   const navigation = useNavigation();
   const tasksQuery = useTasks(draftKey.taskIds);
-  const draftQuery = useStoredDraft(draftKey);
+  const draftQuery = useAgentQuery(['draft', draftKey], (agent) => agent.drafts.get(draftKey));
   const tasks = tasksQuery.data;
 
   if (!tasks || draftQuery.data === undefined) {
