@@ -2,12 +2,9 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import CanvasPad from 'signature_pad';
 
-const PIXEL_RATIO = 2;
-const POINT_INTERVAL_MS = 16;
+import { toPointGroups, toSignature } from '../../../src/device/components/signatureData';
 
-const toPointGroup = (stroke) => ({
-  points: stroke.map((point, index) => ({ ...point, time: index * POINT_INTERVAL_MS })),
-});
+const PIXEL_RATIO = 2;
 
 /** Draws with signature_pad, the library that the phone runs inside its WebView. */
 export function SignaturePad({ ref, initialSignature, onBegin, onChange, style, ...colors }) {
@@ -20,16 +17,12 @@ export function SignaturePad({ ref, initialSignature, onBegin, onChange, style, 
     const pad = new CanvasPad(canvas, { ...colors, throttle: 0 });
     const { dotSize, minWidth, maxWidth, penColor, velocityFilterWeight } = pad;
     const pen = { dotSize, minWidth, maxWidth, penColor, velocityFilterWeight };
-    const strokes = initialSignature?.strokes ?? [];
-    pad.fromData(strokes.map((stroke) => ({ ...pen, ...toPointGroup(stroke) })));
+    pad.fromData(toPointGroups(initialSignature, pen));
     return pad;
   });
   const reportBegin = useEffectEvent(() => onBegin?.());
   const reportChange = useEffectEvent((pad) =>
-    onChange({
-      pngBase64: pad.toDataURL('image/png').split(',')[1],
-      strokes: pad.toData().map(({ points }) => points.map(({ x, y }) => ({ x, y }))),
-    }),
+    onChange(toSignature(pad.toDataURL('image/png'), pad.toData())),
   );
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-const MARGIN_PERCENT = 12;
+const MARGIN_PERCENT = 18;
 const PIN_PATH = 'M14 37C11 26 1 22 1 14a13 13 0 0 1 26 0c0 8-10 12-13 23Z';
 
 /** Returns a function that spreads `values` over the map, between its margins, as percentages. */

@@ -1,0 +1,4 @@
+export { BarcodeScanner } from './BarcodeScanner';
+export { PhotoCamera } from './PhotoCamera';
+export { SignaturePad } from './SignaturePad';
+export { StopMap } from './StopMap';
