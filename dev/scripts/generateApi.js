@@ -3,7 +3,7 @@
 const { spawnSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
-const { ROOT_DIRECTORY, runPython } = require('./serverEnvironment');
+const { ROOT_DIRECTORY, runPython } = require('./environment');
 
 const DOCUMENT_PATH = path.join(ROOT_DIRECTORY, 'server/openapi.json');
 const TYPES_PATH = path.join(ROOT_DIRECTORY, 'src/api/schema.d.ts');

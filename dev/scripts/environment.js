@@ -5,6 +5,10 @@ const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 /** server/poetry.toml keeps the virtual environment inside the project. */
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+const LOOPBACK_HOST = '127.0.0.1';
+const DEFAULT_REDIS_URL = 'redis://localhost:6379/0';
+/** Bundling needs no Expo account or service, so it also works without internet access. */
+const EXPO_VARIABLES = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** Runs the server's Python interpreter in server/ and returns its standard output. */
 function runPython(args, { env, input } = {}) {
@@ -18,4 +22,12 @@ function runPython(args, { env, input } = {}) {
   });
 }
 
-module.exports = { PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY, runPython };
+module.exports = {
+  DEFAULT_REDIS_URL,
+  EXPO_VARIABLES,
+  LOOPBACK_HOST,
+  PYTHON_PATH,
+  ROOT_DIRECTORY,
+  SERVER_DIRECTORY,
+  runPython,
+};
