@@ -145,13 +145,13 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: [...TEST_FILES, 'dev/testing/**', 'dev/contract/**'],
+    files: [...TEST_FILES, 'dev/testing/**'],
     languageOptions: { globals: globals.jest },
   },
   {
-    // Playwright fixtures receive a callback named `use`, which is not a React hook.
+    // A Playwright fixture must destructure its first parameter, and `use` is not a React hook.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
 
   {
