@@ -31,7 +31,7 @@ function createAuth(store) {
 
   function requireUser(request, response, next) {
     request.user = findUserByToken(request.get('Authorization')?.replace('Bearer ', ''));
-    if (!request.user) throw new ApiError(401, 'UNAUTHORIZED', 'token is invalid or expired');
+    if (!request.user) throw new ApiError(401, 'UNAUTHENTICATED', 'token is invalid or expired');
     next();
   }
 
@@ -55,7 +55,7 @@ function createAuth(store) {
     requireFields(body, ['currentPassword', 'newPassword']);
     if (body.newPassword.length < MIN_PASSWORD_LENGTH) {
       const detail = `newPassword has fewer than ${MIN_PASSWORD_LENGTH} characters`;
-      throw new ApiError(422, 'VALIDATION_ERROR', detail);
+      throw new ApiError(422, 'INVALID_REQUEST', detail);
     }
     if (body.currentPassword !== user.password) {
       throw new ApiError(422, 'WRONG_CURRENT_PASSWORD', 'currentPassword is wrong');

@@ -4,12 +4,11 @@ const { ApiError, createIdReuseError, requireFields } = require('./errors');
 
 const REJECTED_CLAIM_STATUSES = ['ALREADY_DONE', 'ASSIGNED_ELSEWHERE'];
 
-function isConflict(task, runSheet) {
-  const hasRejectedClaim = runSheet.claimResults.some(
+function isClaimRejected(task, runSheet) {
+  return runSheet.claimResults.some(
     ({ taskId, claimStatus }) =>
       taskId === task.id && REJECTED_CLAIM_STATUSES.includes(claimStatus),
   );
-  return hasRejectedClaim || ['DONE', 'FAILED'].includes(task.status);
 }
 
 function getReviewReasons(body, task, hasConflict) {
@@ -33,13 +32,15 @@ function recordAttempt(store, { user, body, hasForcedConflict }) {
     const detail = `taskId=${body.taskId} is not on runSheetId=${body.runSheetId}`;
     throw new ApiError(404, 'NOT_FOUND', detail);
   }
-  const hasConflict = hasForcedConflict || isConflict(task, runSheet);
+  const hasRejectedClaim = isClaimRejected(task, runSheet);
+  const hasConflict =
+    hasForcedConflict || hasRejectedClaim || ['DONE', 'FAILED'].includes(task.status);
   const reviewReasons = getReviewReasons(body, task, hasConflict);
   const { isMockLocation, ...fields } = body;
   store.addAttempt({ ...fields, agentId: user.id, reviewReasons });
 
-  if (!hasConflict) {
-    const setsStatus = body.outcome === 'DONE' || task.runSheetId === runSheet.id;
+  if (!hasRejectedClaim) {
+    const setsStatus = !hasConflict && (body.outcome === 'DONE' || task.runSheetId === runSheet.id);
     const status = setsStatus ? body.outcome : task.status;
     store.updateTask(task, { status, attemptCount: task.attemptCount + 1 });
   }
@@ -73,7 +74,7 @@ function createCaptureRoutes(store) {
     }
     if (![attempt.signatureMediaId, attempt.podMediaId, ...attempt.photoMediaIds].includes(id)) {
       const detail = `attemptId=${attemptId} does not reference id=${id}`;
-      throw new ApiError(422, 'VALIDATION_ERROR', detail);
+      throw new ApiError(422, 'INVALID_REQUEST', detail);
     }
     const isReplay = store.media.has(id);
     const remoteKey = `${store.hub.id}/${id}`;

@@ -9,7 +9,7 @@ class ApiError extends Error {
 function requireFields(record, fieldNames) {
   const missingName = fieldNames.find((name) => record?.[name] == null);
   if (missingName) {
-    throw new ApiError(422, 'VALIDATION_ERROR', `${missingName} is required`);
+    throw new ApiError(422, 'INVALID_REQUEST', `${missingName} is required`);
   }
 }
 
@@ -25,7 +25,7 @@ function handleError(error, request, response, next) {
   }
   response
     .status(error.status)
-    .json({ code: error.code ?? 'VALIDATION_ERROR', detail: error.message });
+    .json({ code: error.code ?? 'INVALID_REQUEST', detail: error.message });
 }
 
 module.exports = { ApiError, createIdReuseError, handleError, requireFields };

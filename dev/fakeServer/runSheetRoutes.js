@@ -1,3 +1,4 @@
+const { hash } = require('node:crypto');
 const { Router } = require('express');
 const { createIdReuseError, requireFields } = require('./errors');
 const reasonCodes = require('./reasonCodes.json');
@@ -34,14 +35,17 @@ function claimItem(store, runSheet, { taskId, awb, type: requestedType }) {
 function createRunSheetRoutes(store) {
   const router = Router();
 
-  // Express adds the ETag and answers a matching If-None-Match with 304.
-  router.get('/runsheets', ({ user, query }, response) => {
+  router.get('/runsheets', ({ user, query, headers }, response) => {
     const date = query.date ?? store.getDate();
     const runSheets = [...store.runSheets.values()]
       .filter((sheet) => sheet.agentId === user.id)
       .filter((sheet) => sheet.date === date || (sheet.date < date && sheet.status === 'OPEN'))
       .map((sheet) => store.serializeRunSheet(sheet));
-    response.json({ runSheets });
+    // Express's own check ignores If-None-Match under `Cache-Control: no-cache`, which fetch adds.
+    const etag = `"${hash('sha256', JSON.stringify(runSheets))}"`;
+    response.set('ETag', etag);
+    if (headers['if-none-match'] === etag) response.status(304).end();
+    else response.json({ runSheets });
   });
 
   router.post('/runsheets', ({ user, body }, response) => {

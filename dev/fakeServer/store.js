@@ -63,6 +63,7 @@ class Store {
   addUser(fields) {
     const user = { id: randomUUID(), email: null, role: 'agent', active: true, ...fields };
     this.users.set(user.id, user);
+    return user;
   }
 
   findUser(identifier) {
