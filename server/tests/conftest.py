@@ -1,15 +1,18 @@
 import os
 import secrets
+from functools import partial
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import create_engine
+from sqlalchemy import create_engine, func, select
 from sqlalchemy.orm import Session
 
 from app.application import create_app
 from app.core.database import build_engine_url
 from app.core.settings import Settings
-from app.models import Base, ReasonCode
+from app.crud.locks import lock_tasks
+from app.models import Base, ReasonCode, Task
+from app.services.task_moves import move_tasks
 from tests.support.databases import create_temporary_database
 from tests.support.factory import Factory
 
@@ -106,3 +109,32 @@ def agent_headers(factory, agent):
 @pytest.fixture
 def supervisor_headers(factory, supervisor):
     return factory.build_headers(supervisor)
+
+
+@pytest.fixture
+def post_as_agent(client, agent_headers):
+    """`post_as_agent(path, body, headers=agent_headers)` sends JSON."""
+    return lambda path, body, headers=agent_headers: client.post(path, json=body, headers=headers)
+
+
+@pytest.fixture
+def other_agent(factory, hub):
+    return factory.create_agent(hub, name="Imran Pasha")
+
+
+@pytest.fixture
+def count_rows(session):
+    return lambda model: session.scalar(select(func.count()).select_from(model))
+
+
+@pytest.fixture
+def reassign_task(context, run_async):
+    """`reassign_task(task, target_sheet)` moves a task as a job would; None unassigns it."""
+
+    async def reassign(task, target_sheet):
+        async with context.create_session() as session:
+            tasks = await lock_tasks(session, Task.id == task.id)
+            await move_tasks(session, tasks, target_sheet, actor_id=None)
+            await session.commit()
+
+    return partial(run_async, reassign)

@@ -11,10 +11,20 @@ from fastapi.responses import JSONResponse
 from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
-from app.core.errors import AppError, InvalidRequestError, ServiceUnavailableError
+from app.core.errors import (
+    AppError,
+    InvalidRequestError,
+    PayloadTooLargeError,
+    ServiceUnavailableError,
+)
 from app.schemas.base import ErrorResponse
 
 MAX_REPORTED_PROBLEMS = 10
+DATABASE_OUTAGE_ERRORS = (
+    database_errors.OperationalError,
+    database_errors.InterfaceError,
+    database_errors.TimeoutError,
+)
 
 ERROR_DESCRIPTIONS = {
     400: "The body cannot be parsed",
@@ -63,7 +73,8 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
 
 
 async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
-    code = HTTPStatus(error.status_code).name
+    is_too_large = error.status_code == PayloadTooLargeError.status_code
+    code = PayloadTooLargeError.code if is_too_large else HTTPStatus(error.status_code).name
     return build_error_response(error.status_code, code, error.detail, error.headers)
 
 
@@ -76,6 +87,5 @@ def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(AppError)(handle_app_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_error)
-    app.exception_handler(database_errors.OperationalError)(handle_database_outage)
-    app.exception_handler(database_errors.InterfaceError)(handle_database_outage)
-    app.exception_handler(database_errors.TimeoutError)(handle_database_outage)
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.exception_handler(error_class)(handle_database_outage)

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from app.core.database import create_database_engine
 from app.core.event_bus import RedisEventBus
+from app.core.event_dispatcher import EventDispatcher
 from app.core.settings import Settings
 
 
@@ -18,6 +19,7 @@ class AppContext:
     # For single statements, which are atomic without the round trips of BEGIN and COMMIT.
     autocommit_engine: AsyncEngine
     events: RedisEventBus
+    dispatcher: EventDispatcher
 
     def create_session(self) -> AsyncSession:
         return AsyncSession(
@@ -34,6 +36,7 @@ async def open_context(settings: Settings) -> AsyncIterator[AppContext]:
             settings, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
         ),
         events=RedisEventBus(settings),
+        dispatcher=EventDispatcher(),
     )
     try:
         async with context.events.run_publisher():

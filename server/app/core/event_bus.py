@@ -2,16 +2,17 @@
 
 import asyncio
 from collections import deque
-from collections.abc import AsyncIterator, Callable
+from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
 import structlog
-from pydantic import TypeAdapter
+from pydantic import TypeAdapter, ValidationError
 from redis.asyncio import Redis
 from redis.asyncio.client import PubSub
 from redis.exceptions import RedisError
 from sqlalchemy import make_url
 
+from app.core.event_dispatcher import EventDispatcher
 from app.core.events import Event
 from app.core.settings import Settings
 
@@ -54,26 +55,18 @@ class RedisEventBus:
                 await self._send_pending_events()
             await self._redis.aclose()
 
-    async def run_subscriber(
-        self, on_event: Callable[[Event], None], on_reconnect: Callable[[], None]
-    ) -> None:
-        """Runs until cancelled. `on_reconnect` signals that events may have been missed."""
-        is_reconnecting = False
+    async def run_subscriber(self, dispatcher: EventDispatcher) -> None:
+        """Runs until it is cancelled, and reconnects after any failure."""
         while True:
             try:
                 async with self._redis.pubsub() as subscription:
                     await subscription.subscribe(self._channel)
-                    if is_reconnecting:
-                        on_reconnect()
-                    await self._receive_events(subscription, on_event)
-            except RedisError as error:
+                    await self._receive_events(subscription, dispatcher)
+            except (RedisError, ValidationError) as error:
                 logger.warning("redis_subscription_failed", error_type=type(error).__name__)
-            is_reconnecting = True
             await asyncio.sleep(RETRY_DELAY_SECONDS)
 
-    async def _receive_events(
-        self, subscription: PubSub, on_event: Callable[[Event], None]
-    ) -> None:
+    async def _receive_events(self, subscription: PubSub, dispatcher: EventDispatcher) -> None:
         """Returns when Redis answers no ping: a frozen server leaves the socket open."""
         while True:
             message = await subscription.get_message(timeout=KEEPALIVE_INTERVAL_SECONDS)
@@ -82,9 +75,11 @@ class RedisEventBus:
                 message = await subscription.get_message(timeout=REDIS_TIMEOUT_SECONDS)
             if message is None:
                 return
-            if message["type"] == "message":
+            if message["type"] == "subscribe":
+                dispatcher.resynchronize()
+            elif message["type"] == "message":
                 for event in event_batch_adapter.validate_json(message["data"]):
-                    on_event(event)
+                    dispatcher.dispatch(event)
 
     async def _send_batches(self) -> None:
         while True:

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -32,17 +33,22 @@ async def verify_password(password: str, password_hash: str | None) -> bool:
     return await to_thread.run_sync(password_context.verify, password, password_hash)
 
 
+@cache
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def create_token(user_id: UUID, token_version: int, secret: SecretStr) -> str:
     now = get_now()
     payload = {"sub": str(user_id), "ver": token_version, "iat": now, "exp": now + TOKEN_LIFETIME}
-    return jwt.encode(payload, secret.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(payload, load_signing_key(secret), TOKEN_ALGORITHM)
 
 
 def decode_token(token: str, secret: SecretStr) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            secret.get_secret_value(),
+            load_signing_key(secret),
             [TOKEN_ALGORITHM],
             # Another API host may have issued the token with a clock that is slightly ahead.
             options={"require": ["sub", "ver", "exp"], "verify_iat": False},

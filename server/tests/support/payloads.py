@@ -5,7 +5,7 @@ from uuid import uuid4
 
 from PIL import Image
 
-from app.core.clock import get_now
+from app.core.clock import get_now, get_today
 
 HUB_LAT = 12.9719
 HUB_LNG = 77.6412
@@ -59,3 +59,15 @@ def build_image(image_format="PNG", color="navy", size=(120, 60)):
     output = BytesIO()
     Image.new("RGB", size, color).save(output, image_format)
     return output.getvalue()
+
+
+def build_self_sheet(*awbs, **fields):
+    items = [{"taskId": create_id(), "awb": awb} for awb in awbs]
+    return {"id": create_id(), "date": str(get_today("Asia/Kolkata")), "items": items} | fields
+
+
+def build_upload(attempt, content=None, filename="signature.png", **fields):
+    """The `data` and `files` arguments that upload the signature of the body `attempt`."""
+    data = {"id": attempt["signatureMediaId"], "attemptId": attempt["id"], "kind": "SIGNATURE"}
+    content = build_image() if content is None else content
+    return {"data": data | fields, "files": {"file": (filename, content)}}

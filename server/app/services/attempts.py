@@ -1,0 +1,113 @@
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from app.core.clock import get_now
+from app.core.context import AppContext
+from app.core.errors import IdReusedError, InvalidRequestError, NotFoundError
+from app.core.events import Event, EventType
+from app.crud import attempts
+from app.crud.attempts import LockedTask
+from app.models import SheetClaim, SheetMembership
+from app.models.enums import Outcome, TaskType
+from app.schemas.attempts import AttemptRequest, AttemptResult
+from app.services.attempt_rules import Placement, decide_attempt
+from app.services.idempotency import Receipt
+from app.services.principals import Principal
+
+
+async def record_attempt(
+    context: AppContext, agent: Principal, request: AttemptRequest
+) -> Receipt[AttemptResult]:
+    async with context.engine.begin() as connection:
+        task = await attempts.lock_attempted_task(
+            connection, request.task_id, request.run_sheet_id, agent.id
+        )
+        placement = await find_placement(connection, request, task) if task else None
+        if task is None or placement is None:
+            return await replay_attempt(connection, agent, request)
+
+        check_signature(request, task)
+        decision = decide_attempt(request, task, placement, get_now())
+        columns = dict(
+            request,
+            agent_id=agent.id,
+            hub_id=agent.hub_id,
+            review_reasons=decision.review_reasons,
+            response_task_status=decision.task_status,
+            is_applied=decision.is_applied,
+            is_cash_voided=False,
+        )
+        if not await attempts.insert_attempt(
+            connection, columns, should_update_task=placement is not Placement.CLAIM_REJECTED
+        ):
+            return await replay_attempt(connection, agent, request)
+        events = await build_events(connection, agent, request, task, placement)
+
+    for event in events:
+        context.events.publish(event)
+    result = AttemptResult(
+        id=request.id, task_status=decision.task_status, review_reasons=decision.review_reasons
+    )
+    return Receipt(result, is_replay=False)
+
+
+async def find_placement(
+    connection: AsyncConnection, request: AttemptRequest, task: LockedTask
+) -> Placement | None:
+    """Returns None when the task has never been on the sheet, nor been claimed for it."""
+    if task.run_sheet_id == request.run_sheet_id:
+        return Placement.ON_SHEET
+    ids = (request.run_sheet_id, request.task_id)
+    if await attempts.has_sheet_record(connection, SheetMembership, *ids):
+        return Placement.ON_OTHER_SHEET if task.run_sheet_id else Placement.UNASSIGNED
+    if await attempts.has_sheet_record(connection, SheetClaim, *ids):
+        return Placement.CLAIM_REJECTED
+    return None
+
+
+def check_signature(request: AttemptRequest, task: LockedTask) -> None:
+    is_delivery = request.outcome is Outcome.DONE and task.type is TaskType.DELIVERY
+    if is_delivery and request.signature_media_id is None:
+        raise InvalidRequestError("signatureMediaId is required when a DELIVERY has outcome=DONE")
+
+
+async def replay_attempt(
+    connection: AsyncConnection, agent: Principal, request: AttemptRequest
+) -> Receipt[AttemptResult]:
+    stored = await attempts.find_attempt(connection, request.id)
+    if stored is None:
+        raise NotFoundError(
+            f"taskId={request.task_id} is not a task of the agent's "
+            f"runSheetId={request.run_sheet_id}"
+        )
+    if stored["agent_id"] != agent.id or any(stored[name] != value for name, value in request):
+        raise IdReusedError(f"id={request.id} belongs to a different attempt")
+    result = AttemptResult(
+        id=request.id,
+        task_status=stored["response_task_status"],
+        review_reasons=stored["review_reasons"],
+    )
+    return Receipt(result, is_replay=True)
+
+
+async def build_events(
+    connection: AsyncConnection,
+    agent: Principal,
+    request: AttemptRequest,
+    task: LockedTask,
+    placement: Placement,
+) -> list[Event]:
+    events = [
+        Event(
+            EventType.ATTEMPT_RECEIVED,
+            agent.hub_id,
+            agent.id,
+            run_sheet_id=request.run_sheet_id,
+            task_id=request.task_id,
+            attempt_id=request.id,
+        )
+    ]
+    if placement is Placement.ON_OTHER_SHEET and task.run_sheet_id:
+        holder_id = await attempts.find_sheet_agent_id(connection, task.run_sheet_id)
+        if holder_id != agent.id:
+            events.append(Event(EventType.RUN_SHEETS_CHANGED, agent.hub_id, holder_id))
+    return events
