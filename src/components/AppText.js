@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { TYPOGRAPHY } from '../styles/theme';
 import { useColors } from '../styles/themedStyles';
@@ -10,8 +10,13 @@ export function AppText({ variant = 'body', color = 'text', isCentered, style, .
 
   return (
     <Text
-      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign }, style]}
+      style={[styles.text, TYPOGRAPHY[variant], { color: colors[color], textAlign }, style]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A word that is longer than its container breaks instead of widening it.
+  text: { minWidth: 0, maxWidth: '100%' },
+});

@@ -31,7 +31,7 @@ export function OrderStopsDialog({ onClose }) {
       title="Order my stops"
       message="Sorts all pending deliveries and pickups into a short route from where you are. Distances are straight lines, not roads."
       actions={[
-        { title: 'Order stops', isLoading: orderStops.isPending, onPress: orderStops.run },
+        { title: 'Order stops', isLoading: orderStops.isRunning, onPress: orderStops.run },
         { title: 'Keep this order', onPress: onClose },
       ]}
       onDismiss={onClose}

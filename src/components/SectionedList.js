@@ -2,6 +2,7 @@ import { SectionList, StyleSheet } from 'react-native';
 
 import { CENTERED_COLUMN, SIZES } from '../styles/theme';
 import { AppText } from './AppText';
+import { Card } from './Card';
 
 /** Each of `sections` is {title, data, renderItem}. One without data shows its `emptyText`, if any. */
 export function SectionedList({ sections, ...listProps }) {
@@ -14,7 +15,11 @@ export function SectionedList({ sections, ...listProps }) {
         </AppText>
       )}
       renderSectionFooter={({ section }) =>
-        section.data.length === 0 && <AppText color="textVariant">{section.emptyText}</AppText>
+        section.data.length === 0 && (
+          <Card>
+            <AppText color="textVariant">{section.emptyText}</AppText>
+          </Card>
+        )
       }
       contentContainerStyle={styles.content}
       {...listProps}

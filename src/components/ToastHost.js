@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -48,12 +49,14 @@ const TOAST_CONFIG = { success: renderToast, info: renderToast, error: renderToa
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
 
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={insets.bottom + ACTION_BAR_CLEARANCE}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + ACTION_BAR_CLEARANCE}
       visibilityTime={VISIBILITY_MS}
     />
   );
@@ -68,10 +71,12 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: 480,
     padding: SIZES.cardPadding,
     borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.headerControl,
     backgroundColor: colors.header,
     boxShadow: `0 4px 16px ${colors.shadow}`,
     pointerEvents: 'none',
   },
-  errorCard: { backgroundColor: colors.danger },
+  errorCard: { borderColor: colors.danger, backgroundColor: colors.danger },
   texts: { flex: 1 },
 }));

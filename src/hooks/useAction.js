@@ -1,31 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
-
 import { getErrorMessage } from '../utils/errorMessages';
 import { showErrorToast } from '../utils/toast';
+import { useAsyncAction } from './useAsyncAction';
 
-function reportError(error) {
-  showErrorToast(getErrorMessage(error));
-}
-
-/** Runs `perform` at most once at a time, and shows a failure as a toast unless `onError` is given. */
-export function useAction(perform, { onError = reportError } = {}) {
-  // `isPending` changes one render later, which is too late for a double tap.
-  const isRunningRef = useRef(false);
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => perform(),
-    onError,
-    onSettled: () => {
-      isRunningRef.current = false;
-    },
+/** A useAsyncAction for controls that have no room for an error text: it shows a toast. */
+export function useAction(perform) {
+  const { run, isRunning } = useAsyncAction(async () => {
+    try {
+      await perform();
+    } catch (error) {
+      showErrorToast(getErrorMessage(error));
+    }
   });
 
-  function run() {
-    if (!isRunningRef.current) {
-      isRunningRef.current = true;
-      mutate();
-    }
-  }
-
-  return { run, isPending };
+  return { run, isRunning };
 }

@@ -58,5 +58,5 @@ export function usePermissionSteps() {
   });
   const skip = useAction(advanceStep);
 
-  return { stepIndex, allow: allow.run, skip: skip.run, isRequesting: allow.isPending };
+  return { stepIndex, allow: allow.run, skip: skip.run, isRequesting: allow.isRunning };
 }

@@ -7,12 +7,12 @@ import { useSyncStatus } from './useStatus';
 export function useSyncNow({ shouldRetryRejected = false } = {}) {
   const { sync } = useAgent();
   const isOnline = useSyncStatus((status) => status.isOnline);
-  const { run, isPending } = useAction(() => {
+  const { run, isRunning } = useAction(() => {
     if (!isOnline) {
       showInfoToast('No network', 'Syncing starts by itself when the network is back.');
     }
     return shouldRetryRejected ? sync.retryAll() : sync.syncNow();
   });
 
-  return { syncNow: run, isSyncing: isPending };
+  return { syncNow: run, isSyncing: isRunning };
 }

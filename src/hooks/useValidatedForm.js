@@ -1,17 +1,13 @@
 import { useRef, useState } from 'react';
 
-import { getErrorMessage } from '../utils/errorMessages';
-import { useAction } from './useAction';
+import { useAsyncAction } from './useAsyncAction';
 
 /** State of a FormScreen of text fields. `validate(values)` returns a message per invalid field. */
 export function useValidatedForm({ initialValues, validate, onSubmit }) {
   const screenRef = useRef(null);
   const [values, setValues] = useState(initialValues);
   const [errors, setErrors] = useState({});
-  const [submitErrorMessage, setSubmitErrorMessage] = useState(null);
-  const submission = useAction(() => onSubmit(values), {
-    onError: (error) => setSubmitErrorMessage(getErrorMessage(error)),
-  });
+  const submission = useAsyncAction(() => onSubmit(values));
 
   function getFieldProps(name) {
     return {
@@ -28,7 +24,6 @@ export function useValidatedForm({ initialValues, validate, onSubmit }) {
   function submit() {
     const nextErrors = validate(values);
     setErrors(nextErrors);
-    setSubmitErrorMessage(null);
     if (Object.keys(nextErrors).length > 0) {
       screenRef.current.scrollToFirstError(nextErrors);
     } else {
@@ -40,7 +35,7 @@ export function useValidatedForm({ initialValues, validate, onSubmit }) {
     screenRef,
     getFieldProps,
     submit,
-    submitErrorMessage,
-    isSubmitting: submission.isPending,
+    submitErrorMessage: submission.errorMessage,
+    isSubmitting: submission.isRunning,
   };
 }

@@ -25,7 +25,9 @@ export function ChangePasswordScreen({ navigation }) {
     async onSubmit({ currentPassword, newPassword }) {
       await session.changePassword({ currentPassword, newPassword });
       showSuccessToast('Password changed', 'You are signed out on other devices.');
-      navigation.popTo('Home');
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     },
   });
 

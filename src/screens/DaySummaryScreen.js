@@ -10,7 +10,7 @@ import { StatusChip } from '../components/Chip';
 import { FactsCard } from '../components/FactsCard';
 import { Header } from '../components/Header';
 import { ItemCard } from '../components/ItemCard';
-import { QueryFallback } from '../components/QueryFallback';
+import { LoadingScreen } from '../components/LoadingScreen';
 import { Screen } from '../components/Screen';
 import { SectionedList } from '../components/SectionedList';
 import { TYPE_PRESENTATION } from '../constants/taskPresentation';
@@ -110,17 +110,19 @@ export function DaySummaryScreen() {
   const summaryQuery = useDaySummary();
   const summary = summaryQuery.data;
 
+  if (!summary) {
+    return <LoadingScreen title="Day summary" queries={[summaryQuery]} />;
+  }
+
   return (
     <Screen>
       <Header title="Day summary" subtitle={formatDate(getToday())} />
-      {summary ? (
-        <SectionedList
-          sections={getSections(summary)}
-          ListHeaderComponent={<Overview summary={summary} />}
-        />
-      ) : (
-        <QueryFallback query={summaryQuery} />
-      )}
+
+      <SectionedList
+        sections={getSections(summary)}
+        ListHeaderComponent={<Overview summary={summary} />}
+      />
+
       <ActionBar>
         <Button
           variant={isOnDuty ? 'primary' : 'secondary'}

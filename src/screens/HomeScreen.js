@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
+import { ErrorState } from '../components/ErrorState';
 import { StatusBarBackdrop } from '../components/Header';
 import { DraftBanner, RejectedClaimsBanner, SessionBanner } from '../components/home/HomeBanners';
 import { HomeHeader } from '../components/home/HomeHeader';
@@ -11,8 +12,8 @@ import { LocationBanner } from '../components/home/LocationBanner';
 import { NextStopCard } from '../components/home/NextStopCard';
 import { TaskTiles } from '../components/home/TaskTiles';
 import { NoShipmentsState } from '../components/NoShipmentsState';
-import { QueryFallback } from '../components/QueryFallback';
 import { Screen } from '../components/Screen';
+import { Skeleton } from '../components/Skeleton';
 import { useWorkday } from '../hooks/useAgentQueries';
 import { useSyncNow } from '../hooks/useSyncNow';
 import { SCAN_BUTTON_CLEARANCE, SCAN_BUTTON_MARGIN, useHomeStyles } from '../styles/homeStyles';
@@ -43,9 +44,8 @@ function WorkdayOverview({ workday }) {
 export function HomeScreen({ navigation }) {
   const styles = useHomeStyles();
   const insets = useSafeAreaInsets();
-  const workdayQuery = useWorkday();
+  const { data: workday, error, refetch } = useWorkday();
   const { syncNow, isSyncing } = useSyncNow();
-  const workday = workdayQuery.data;
   const areCountsKnown = workday && (workday.hasDownloaded || workday.tasks.length > 0);
 
   return (
@@ -62,7 +62,8 @@ export function HomeScreen({ navigation }) {
         }
       >
         <HomeHeader tasks={areCountsKnown ? workday.tasks : null} />
-        {workday ? <WorkdayOverview workday={workday} /> : <QueryFallback query={workdayQuery} />}
+        {workday && <WorkdayOverview workday={workday} />}
+        {!workday && (error ? <ErrorState onRetry={refetch} /> : <Skeleton />)}
       </ScrollView>
       <Button
         variant="accent"

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { Header } from '../components/Header';
+import { LoadingScreen } from '../components/LoadingScreen';
 import { NoShipmentsState } from '../components/NoShipmentsState';
-import { QueryFallback } from '../components/QueryFallback';
 import { RunSheetBrowser } from '../components/runSheet/RunSheetBrowser';
 import { Screen } from '../components/Screen';
 import { TYPE_PRESENTATION } from '../constants/taskPresentation';
@@ -17,7 +17,11 @@ export function RunSheetScreen({ route }) {
   const tasks = useMemo(() => workday?.tasks.filter((task) => task.type === type), [workday, type]);
   const { pluralLabel } = TYPE_PRESENTATION[type];
 
-  if (tasks?.length > 0) {
+  if (!workday) {
+    return <LoadingScreen title={pluralLabel} queries={[workdayQuery]} />;
+  }
+
+  if (tasks.length > 0) {
     return (
       <Screen>
         <RunSheetBrowser type={type} tasks={tasks} hasStopOrder={workday.hasStopOrder} />
@@ -28,14 +32,11 @@ export function RunSheetScreen({ route }) {
   return (
     <Screen>
       <Header title={pluralLabel} subtitle={formatDate(getToday())} />
-      {workday ? (
-        <NoShipmentsState
-          hasDownloaded={workday.hasDownloaded}
-          missingWork={workday.tasks.length > 0 ? pluralLabel.toLowerCase() : undefined}
-        />
-      ) : (
-        <QueryFallback query={workdayQuery} />
-      )}
+
+      <NoShipmentsState
+        hasDownloaded={workday.hasDownloaded}
+        missingWork={workday.tasks.length > 0 ? pluralLabel.toLowerCase() : undefined}
+      />
     </Screen>
   );
 }

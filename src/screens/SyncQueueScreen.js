@@ -4,7 +4,7 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Header } from '../components/Header';
 import { ItemCard } from '../components/ItemCard';
-import { QueryFallback } from '../components/QueryFallback';
+import { LoadingScreen } from '../components/LoadingScreen';
 import { Screen } from '../components/Screen';
 import { SectionedList } from '../components/SectionedList';
 import { QueueItemCard } from '../components/syncQueue/QueueItemCard';
@@ -117,14 +117,15 @@ export function SyncQueueScreen() {
     status.lastSyncedAt && `last synced ${formatTime(status.lastSyncedAt)}`,
   );
 
+  if (!queueQuery.data) {
+    return <LoadingScreen title="Sync queue" queries={[queueQuery]} />;
+  }
+
   return (
     <Screen>
       <Header title="Sync queue" subtitle={subtitle} />
-      {queueQuery.data ? (
-        <QueueContent queue={queueQuery.data} notice={getNotice(status)} />
-      ) : (
-        <QueryFallback query={queueQuery} />
-      )}
+
+      <QueueContent queue={queueQuery.data} notice={getNotice(status)} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { EmptyState } from '../components/EmptyState';
 import { Header } from '../components/Header';
-import { QueryFallback } from '../components/QueryFallback';
+import { LoadingScreen } from '../components/LoadingScreen';
 import { Screen } from '../components/Screen';
 import { TaskDetail } from '../components/taskDetail/TaskDetail';
 import { TYPE_PRESENTATION } from '../constants/taskPresentation';
@@ -8,7 +8,12 @@ import { useTasks } from '../hooks/useAgentQueries';
 
 export function TaskDetailScreen({ route }) {
   const tasksQuery = useTasks([route.params.taskId]);
-  const task = tasksQuery.data?.[0];
+
+  if (!tasksQuery.data) {
+    return <LoadingScreen title="Shipment" queries={[tasksQuery]} />;
+  }
+
+  const [task] = tasksQuery.data;
 
   if (task) {
     return (
@@ -22,16 +27,13 @@ export function TaskDetailScreen({ route }) {
   return (
     <Screen>
       <Header title="Shipment" />
-      {tasksQuery.data ? (
-        <EmptyState
-          icon="swap-horizontal"
-          tone="warning"
-          title="No longer on your run sheet"
-          message="Your supervisor moved this shipment. Go back for your next stop."
-        />
-      ) : (
-        <QueryFallback query={tasksQuery} />
-      )}
+
+      <EmptyState
+        icon="swap-horizontal"
+        tone="warning"
+        title="No longer on your run sheet"
+        message="Your supervisor moved this shipment. Go back for your next stop."
+      />
     </Screen>
   );
 }

@@ -25,6 +25,7 @@ export const useRunSheetStyles = createThemedStyles((colors) => ({
     minWidth: 0,
     height: SIZES.touchTarget,
     padding: 0,
+    marginRight: 6,
     fontSize: 15,
     color: colors.onHeader,
     outlineStyle: 'solid',

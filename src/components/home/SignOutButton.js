@@ -60,7 +60,7 @@ export function SignOutButton() {
         variant="header"
         icon="log-out-outline"
         label="Sign out"
-        isLoading={signOut.isPending}
+        isLoading={signOut.isRunning}
         onPress={() => (currentWarning ? setShownWarning(currentWarning) : signOut.run())}
       />
       {shownWarning && (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { TaskType } from '../../constants/enums';
 import { useBulkSelection } from '../../hooks/useBulkSelection';
@@ -54,7 +55,11 @@ export function RunSheetBrowser({ type, tasks, hasStopOrder }) {
 
   function renderTasks() {
     if (filter.tasks.length === 0) {
-      return <NoMatchesState filter={filter} />;
+      return (
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <NoMatchesState filter={filter} />
+        </KeyboardAvoidingView>
+      );
     }
     if (isMapShown) {
       return (

@@ -73,7 +73,7 @@ export const TaskRow = memo(function TaskRow({
           </AppText>
           <StatusChip status={task.status} />
         </View>
-        <AppText color="textVariant" numberOfLines={1}>
+        <AppText color="textVariant" numberOfLines={2}>
           {address}
         </AppText>
         <View style={[styles.rowLine, styles.wrappingLine]}>

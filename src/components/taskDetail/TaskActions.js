@@ -40,7 +40,7 @@ export function FailedTaskActions({ task, onRetried }) {
 
   return (
     <ActionBar>
-      <Button icon="refresh" title="Try again" isLoading={retry.isPending} onPress={retry.run} />
+      <Button icon="refresh" title="Try again" isLoading={retry.isRunning} onPress={retry.run} />
     </ActionBar>
   );
 }
