@@ -1,7 +1,6 @@
 // The file extension lets Node load this module without a bundler, as the benchmark does.
 import { Tour } from './tour.js';
 
-const NEIGHBOR_COUNT = 8;
 const MAX_MOVED_SEGMENT_LENGTH = 3;
 const MAX_PERTURBED_SEGMENT_LENGTH = 30;
 const PERTURBATION_COUNT = 1000;
@@ -43,6 +42,7 @@ function createIntegerGenerator() {
   };
 }
 
+/** The lists are complete: a few nearest nodes would all lie inside one dense cluster. */
 function sortNodesByDistance(distanceMatrix) {
   const nodes = [...distanceMatrix.keys()];
   return distanceMatrix.map((distances, origin) =>
@@ -50,11 +50,11 @@ function sortNodesByDistance(distanceMatrix) {
   );
 }
 
-function buildNearestNeighborOrder(sortedNodes) {
+function buildNearestNeighborOrder(neighbors) {
   const visitedNodes = new Set([0]);
   let currentNode = 0;
-  while (visitedNodes.size < sortedNodes.length) {
-    currentNode = sortedNodes[currentNode].find((node) => !visitedNodes.has(node));
+  while (visitedNodes.size < neighbors.length) {
+    currentNode = neighbors[currentNode].find((node) => !visitedNodes.has(node));
     visitedNodes.add(currentNode);
   }
   return [...visitedNodes];
@@ -150,10 +150,9 @@ export function optimizeStopSequence(distanceMatrix) {
   validateDistanceMatrix(distanceMatrix);
   if (distanceMatrix.length < MIN_NODE_COUNT_TO_OPTIMIZE) return [...distanceMatrix.keys()];
 
-  const sortedNodes = sortNodesByDistance(distanceMatrix);
-  const neighbors = sortedNodes.map((nodes) => nodes.slice(0, NEIGHBOR_COUNT));
+  const neighbors = sortNodesByDistance(distanceMatrix);
   const generateInteger = createIntegerGenerator();
-  let bestTour = Tour.fromNodes(distanceMatrix, buildNearestNeighborOrder(sortedNodes));
+  let bestTour = Tour.fromNodes(distanceMatrix, buildNearestNeighborOrder(neighbors));
   runLocalSearch(bestTour, neighbors, bestTour.nodes);
 
   for (let iteration = 0; iteration < PERTURBATION_COUNT; iteration += 1) {

@@ -67,6 +67,12 @@ test('is within 3% of the optimum of a 14 x 14 grid, which is 196', () => {
   expect(getTourLength(matrix, optimizeStopSequence(matrix))).toBeLessThan(196 * 1.03);
 });
 
+test('is within 3% of the optimum of a 6 x 6 grid with 10 nodes on each point', () => {
+  const matrix = buildMatrix(buildGridPoints(6).flatMap((point) => Array(10).fill(point)));
+
+  expect(getTourLength(matrix, optimizeStopSequence(matrix))).toBeLessThan(36 * 1.03);
+});
+
 test.each([1e4, 1e9, 1e12])('solves an open path with a dummy distance of %d', (penalty) => {
   const points = [0, 10, -15, 40, 20, 300].map((x) => [x, 0]);
   const dummyNode = points.length;
