@@ -19,13 +19,14 @@ export function drawParcel(context, barcode = SAMPLE_AWB) {
   fillRectangle(context, 'rgba(214, 180, 120, 0.6)', 0, 620, SCENE_WIDTH, 380);
   fillRectangle(context, 'rgba(60, 40, 20, 0.5)', 0, 805, SCENE_WIDTH, 10);
 
-  drawSheet(context, { width: 1400, height: 1100, angle: -0.04 }, () => {
+  drawSheet(context, { width: 1120, height: 880, angle: -0.04, centerY: 1600 }, () => {
+    context.scale(0.8, 0.8);
     drawText(context, 'SURFACE EXPRESS', { x: 80, y: 140, size: 78, weight: 700 });
     drawText(context, 'BLR', { x: 1110, y: 146, size: 104, weight: 700 });
     fillRectangle(context, INK, 80, 195, 1240, 8);
-    drawBarcode(context, awb, 120, 290, 1160, 400);
-    drawText(context, awb, { x: 120, y: 800, size: 86, weight: 700 });
-    fillRectangle(context, INK, 80, 870, 1240, 8);
-    drawText(context, 'Indiranagar, Bengaluru 560008', { x: 80, y: 990, size: 64 });
+    drawBarcode(context, awb, 120, 500, 1160, 400);
+    drawText(context, awb, { x: 120, y: 1005, size: 86, weight: 700 });
+    fillRectangle(context, INK, 80, 370, 1240, 8);
+    drawText(context, 'Indiranagar, Bengaluru 560008', { x: 80, y: 310, size: 64 });
   });
 }

@@ -32,9 +32,13 @@ export function drawWood(context, [lightColor, darkColor], x, y, width, height) 
 }
 
 /** Draws a slightly turned sheet with a shadow, then `drawContent` in the sheet's coordinates. */
-export function drawSheet(context, { width, height, angle }, drawContent) {
+export function drawSheet(
+  context,
+  { width, height, angle, centerY = SCENE_HEIGHT / 2 },
+  drawContent,
+) {
   context.save();
-  context.translate(SCENE_WIDTH / 2, SCENE_HEIGHT / 2);
+  context.translate(SCENE_WIDTH / 2, centerY);
   context.rotate(angle);
   context.translate(-width / 2, -height / 2);
   fillRectangle(context, 'rgba(0, 0, 0, 0.25)', 14, 20, width, height);
