@@ -1,9 +1,9 @@
-import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
+import { configure, render, screen, userEvent } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import App from '../../App';
 import { TYPE_PRESENTATION } from '../../src/constants/taskPresentation';
-import { getServices } from '../../src/services';
+import { createSignedInEnvironment } from './agentActions';
 import { createTestEnvironment } from './createTestEnvironment';
 
 export const PHONE_WIDTH = 360;
@@ -11,12 +11,6 @@ export const TABLET_WIDTH = 1024;
 
 // Screens wait for SQLite and for HTTP requests, which are slow while other suites run.
 configure({ asyncUtilTimeout: 15 * 1000 });
-
-const restartedDevices = [];
-
-afterEach(() => {
-  restartedDevices.splice(0).forEach((device) => device.controls.terminate());
-});
 
 export function setWindowWidth(width) {
   const size = { width, height: 800, scale: 2, fontScale: 1 };
@@ -57,31 +51,30 @@ export async function openTask(task) {
 async function mountApp(environment) {
   render(<App device={environment.device} />);
   await screen.findAllByRole('heading');
-  return { ...environment, user: userEvent.setup() };
+  return Object.assign(environment, { user: userEvent.setup() });
 }
 
 /**
  * Renders the app on the real services, a test device and the fake server. Unless `isSignedIn` is
  * false it opens on Home with `tasks` downloaded. `prepare(environment)` runs before the render.
  */
-export async function renderApp({ tasks, isSignedIn = true, width = PHONE_WIDTH, prepare } = {}) {
+export async function renderApp({
+  isSignedIn = true,
+  width = PHONE_WIDTH,
+  prepare,
+  ...options
+} = {}) {
   setWindowWidth(width);
-  const environment = { ...(await createTestEnvironment({ tasks })) };
-  if (isSignedIn) {
-    environment.agent = await environment.signIn();
-    await environment.services.tracking.completeIntroduction();
-    await environment.agent.sync.syncNow();
-  }
+  const createEnvironment = isSignedIn ? createSignedInEnvironment : createTestEnvironment;
+  const environment = await createEnvironment(options);
   await prepare?.(environment);
   return mountApp(environment);
 }
 
-/** Ends the process of `environment` and renders the app again on the same storage. */
-export async function restartApp(environment) {
+/** Ends the process of a signed-in `environment`, and renders the app again on the same storage. */
+export async function restartApp({ restartProcess }) {
   screen.unmount();
-  const device = await environment.device.controls.restart();
-  restartedDevices.push(device);
-  const services = getServices(device);
-  const agent = await act(() => services.session.restore());
-  return mountApp({ ...environment, device, services, agent });
+  const environment = restartProcess();
+  environment.agent = await environment.services.session.restore();
+  return mountApp(environment);
 }

@@ -16,7 +16,7 @@ import { ProofImage } from '../ProofImage';
 
 function getAttemptTitle(attempt, task) {
   if (attempt.outcome === Outcome.FAILED) {
-    return attempt.reasonLabel;
+    return attempt.reasonLabel ?? 'Failed attempt';
   }
   const title = `${isPickup(task) ? 'Picked up from' : 'Delivered to'} ${attempt.receiverName}`;
   return attempt.relation ? `${title} (${RELATION_LABELS[attempt.relation]})` : title;
