@@ -53,7 +53,7 @@ function UnexpectedParcelRow({ awb, onAdd }) {
   return (
     <ScannedParcelRow
       awb={awb}
-      description="Hand it back, or add it to a self-DRS"
+      description="Return it or add to a self-DRS"
       action={{ icon: 'add-circle-outline', label: `Add ${awb} to self-DRS`, onPress: onAdd }}
     />
   );

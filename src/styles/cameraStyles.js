@@ -47,5 +47,5 @@ export const useCameraStyles = createThemedStyles((colors) => ({
     borderColor: colors.onCamera,
     backgroundColor: colors.cameraFrame,
   },
-  cropButton: { flex: 1 },
+  mainAction: { flex: 1 },
 }));

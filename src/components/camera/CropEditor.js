@@ -27,9 +27,8 @@ export function CropEditor({ image, onConfirm, onRetake, onClose }) {
       <Header
         isOverCamera
         title="Crop document"
-        subtitle="Drag the corners to the page"
+        subtitle="Drag the corners to fit the page"
         leftAction={{ icon: 'close', label: 'Close camera', onPress: onClose }}
-        rightAction={{ icon: 'refresh', label: 'Rotate', onPress: rotateImage }}
       />
       <CropArea image={image} rotation={rotation} crop={crop} onChange={setCrop} />
       {confirmation.errorMessage && (
@@ -38,19 +37,18 @@ export function CropEditor({ image, onConfirm, onRetake, onClose }) {
         </View>
       )}
       <ActionBar isRow>
+        <Button title="Rotate" variant="secondary" onPress={rotateImage} />
         <Button
           title="Retake"
           variant="secondary"
           isDisabled={confirmation.isRunning}
           onPress={onRetake}
-          style={styles.cropButton}
         />
         <Button
           title="Use scan"
-          icon="checkmark"
           isLoading={confirmation.isRunning}
           onPress={confirmation.run}
-          style={styles.cropButton}
+          style={styles.mainAction}
         />
       </ActionBar>
     </>

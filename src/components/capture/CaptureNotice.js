@@ -13,7 +13,7 @@ function getLocationNotice(location) {
     return {
       tone: 'error',
       title: 'Location access is off',
-      message: 'Every attempt records where it happened, so it cannot be saved without location.',
+      message: 'Proof cannot be saved without location.',
       actions: [remedy],
     };
   }
@@ -29,10 +29,7 @@ function getLocationNotice(location) {
 function getDistanceNotice(fix, tasks) {
   const distanceM = Math.max(...tasks.map((task) => getGeofenceExcessDistanceM(fix, task) ?? 0));
   if (distanceM === 0) return null;
-  return {
-    title: `You are ${formatDistance(distanceM)} from the address`,
-    message: 'Check that this is the right stop. You can still save.',
-  };
+  return { title: `You are ${formatDistance(distanceM)} from the address` };
 }
 
 function getNotice({ saveError, isBusy, location }, tasks) {
