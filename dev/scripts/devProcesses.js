@@ -4,6 +4,7 @@ const { EXPO_VARIABLES, SERVER_DIRECTORY } = require('./environment');
 
 const { api, metro, preview, backoffice } = addresses;
 const expoVariables = { ...EXPO_VARIABLES, EXPO_PUBLIC_API_URL: api.url };
+const backofficeUrl = `${backoffice.url}/backoffice/`;
 const schedulePath = path.join(STATE_DIRECTORY, 'celerybeat-schedule');
 
 /** Commands for concurrently. Each is ready once its `readyUrl` answers. */
@@ -30,8 +31,8 @@ const processes = {
   },
   backoffice: {
     title: 'Back office',
-    address: backoffice,
-    readyUrl: backoffice.url,
+    address: { ...backoffice, url: backofficeUrl },
+    readyUrl: backofficeUrl,
     command: `npm run --silent dev -w backoffice -- --port ${backoffice.port} --strictPort`,
     env: { API_URL: api.url },
   },
