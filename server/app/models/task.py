@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.models.base import Base, CreationTime, HubId, RunSheetId
+from app.models.base import Base, CreationTime, HubId, RunSheetId, UserId
 from app.models.enums import PaymentMode, TaskStatus, TaskType
 
 
@@ -37,5 +37,7 @@ class Task(Base):
     cod_amount: Mapped[Decimal] = mapped_column(default=Decimal(0))
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.PENDING)
     attempt_count: Mapped[int] = mapped_column(default=0)
+    # The supervisor; null when the task came from an unknown AWB on a self-DRS.
+    created_by_id: Mapped[UserId | None]
     created_at: Mapped[CreationTime]
     updated_at: Mapped[CreationTime] = mapped_column(onupdate=func.now())

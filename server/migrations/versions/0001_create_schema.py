@@ -223,6 +223,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=True),
         sa.Column(
             "created_at",
             sa.DateTime(timezone=True),
@@ -239,6 +240,7 @@ def upgrade() -> None:
         sa.CheckConstraint(
             "cod_amount >= 0 AND weight_kg >= 0 AND pieces >= 1", name=op.f("ck_tasks_quantities")
         ),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"]),
         sa.ForeignKeyConstraint(["hub_id"], ["hubs.id"]),
         sa.ForeignKeyConstraint(["run_sheet_id"], ["run_sheets.id"]),
         sa.PrimaryKeyConstraint("id"),

@@ -2,9 +2,13 @@ from fastapi import APIRouter, Depends
 
 from app.api.dependencies import require_supervisor
 from app.api.error_handlers import describe_errors
+from app.api.supervisor import assignments, tasks, users
 
 router = APIRouter(
     prefix="/supervisor",
     dependencies=[Depends(require_supervisor)],
-    responses=describe_errors(400, 401, 403, 413, 422, 503),
+    responses=describe_errors(400, 401, 403, 422),
 )
+router.include_router(users.router)
+router.include_router(tasks.router)
+router.include_router(assignments.router)

@@ -1,0 +1,109 @@
+from collections.abc import Collection, Sequence
+from decimal import Decimal
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import Select, and_, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.crud.expressions import match_any
+from app.crud.supervisor.queries import match_filters, match_text
+from app.models import AuditEvent, RunSheet, SheetMembership, Task
+from app.models.enums import PaymentMode, TaskStatus
+from app.schemas.supervisor.audit import AuditAction
+from app.schemas.supervisor.task_inputs import TaskInput
+from app.schemas.supervisor.tasks import TaskQuery
+
+IS_UNASSIGNED = and_(Task.run_sheet_id.is_(None), Task.status != TaskStatus.DONE)
+SEARCHED_COLUMNS = (Task.awb, Task.consignee_name, Task.phone, Task.address)
+
+
+def select_tasks(hub_id: str, query: TaskQuery) -> Select[Task]:
+    criteria = match_filters((Task.awb, query.awb), (Task.type, query.type))
+    if query.search:
+        criteria.append(match_text(SEARCHED_COLUMNS, query.search))
+    if query.status:
+        criteria.append(Task.status.in_(query.status))
+    if query.unassigned is not None:
+        criteria.append(IS_UNASSIGNED if query.unassigned else ~IS_UNASSIGNED)
+    sheet_criteria = match_filters((RunSheet.agent_id, query.agent_id), (RunSheet.date, query.date))
+    if sheet_criteria:
+        sheet_ids = select(RunSheet.id).where(RunSheet.hub_id == hub_id, *sheet_criteria)
+        criteria.append(Task.run_sheet_id.in_(sheet_ids))
+    return (
+        select(Task)
+        .where(Task.hub_id == hub_id, *criteria)
+        .order_by(Task.created_at.desc(), Task.awb, Task.type)
+    )
+
+
+async def insert_missing_tasks(
+    session: AsyncSession, hub_id: str, actor_id: UUID, inputs: Sequence[TaskInput]
+) -> set[UUID]:
+    """Inserts the inputs whose AWB and type exist in no hub, and returns the new ids."""
+    inputs = sorted(inputs, key=lambda item: item.key)
+    # One array a column: a VALUES list would exceed PostgreSQL's 65,535 parameters.
+    arrays: dict[str, list[Any]] = {
+        "id": [uuid4() for _ in inputs],
+        "awb": [item.awb for item in inputs],
+        "type": [item.type for item in inputs],
+        "consignee_name": [item.consignee_name for item in inputs],
+        "phone": [item.phone or "" for item in inputs],
+        "address": [item.address for item in inputs],
+        "lat": [item.lat for item in inputs],
+        "lng": [item.lng for item in inputs],
+        "pieces": [item.pieces or 1 for item in inputs],
+        "weight_kg": [item.weight_kg or 0.0 for item in inputs],
+        "payment_mode": [
+            PaymentMode.COD if item.cod_amount else PaymentMode.PREPAID for item in inputs
+        ],
+        "cod_amount": [item.cod_amount or Decimal(0) for item in inputs],
+    }
+    columns = [
+        func.unnest(literal(values, ARRAY(Task.__table__.c[name].type)))
+        for name, values in arrays.items()
+    ]
+    task_ids = await session.scalars(
+        insert(Task)
+        .from_select(
+            ["hub_id", "created_by_id", *arrays],
+            select(literal(hub_id), literal(actor_id), *columns),
+        )
+        .on_conflict_do_nothing(index_elements=[Task.awb, Task.type])
+        .returning(Task.id)
+    )
+    return set(task_ids)
+
+
+async def load_tasks(session: AsyncSession, task_ids: Collection[UUID]) -> dict[UUID, Task]:
+    tasks = await session.scalars(select(Task).where(match_any(Task.id, task_ids)))
+    return {task.id: task for task in tasks}
+
+
+async def load_sheets(
+    session: AsyncSession, sheet_ids: Collection[UUID | None]
+) -> dict[UUID | None, RunSheet]:
+    sheets = await session.scalars(select(RunSheet).where(match_any(RunSheet.id, sheet_ids)))
+    return {sheet.id: sheet for sheet in sheets}
+
+
+async def list_memberships(session: AsyncSession, task_id: UUID) -> Sequence[SheetMembership]:
+    memberships = await session.scalars(
+        select(SheetMembership)
+        .where(SheetMembership.task_id == task_id)
+        .order_by(SheetMembership.id)
+    )
+    return memberships.all()
+
+
+async def list_task_edits(session: AsyncSession, task_id: UUID) -> Sequence[AuditEvent]:
+    events = await session.scalars(
+        select(AuditEvent)
+        .where(
+            AuditEvent.entity_id == task_id,
+            AuditEvent.action.in_([AuditAction.TASK_EDITED, AuditAction.TASK_VERIFIED]),
+        )
+        .order_by(AuditEvent.id)
+    )
+    return events.all()

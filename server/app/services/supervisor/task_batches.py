@@ -1,0 +1,100 @@
+"""Creates or updates tasks in bulk, for order systems and manifest imports."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from typing import Any
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.core.events import Event, EventType, publish_after_commit
+from app.crud.expressions import match_any
+from app.crud.locks import lock_tasks
+from app.crud.supervisor.tasks import insert_missing_tasks
+from app.models import Task
+from app.models.enums import TaskStatus, TaskType
+from app.schemas.supervisor.audit import AuditAction
+from app.schemas.supervisor.task_inputs import TaskBatchRequest, TaskInput
+from app.schemas.supervisor.tasks import (
+    SavedTask,
+    SaveResult,
+    SkippedTask,
+    SkipReason,
+    TaskBatchResponse,
+)
+from app.services.principals import Principal
+from app.services.supervisor.audit import record_event
+from app.services.supervisor.responses import build_response
+from app.services.supervisor.task_edits import edit_task, notify_sheet_agents
+
+
+@dataclass(frozen=True, slots=True)
+class TaskBatch:
+    """Both lists are in input order. The tasks in `saved` stay locked until the commit."""
+
+    saved: list[tuple[Task, SaveResult]] = field(default_factory=list)
+    skipped: list[SkippedTask] = field(default_factory=list)
+
+
+async def create_tasks(
+    session: AsyncSession, actor: Principal, request: TaskBatchRequest
+) -> TaskBatchResponse:
+    batch = await save_tasks(session, actor, request.tasks, request.update_existing)
+    await session.commit()
+    items = [build_response(SavedTask, task, result=result) for task, result in batch.saved]
+    return TaskBatchResponse(items=items, skipped=batch.skipped)
+
+
+async def save_tasks(
+    session: AsyncSession,
+    actor: Principal,
+    inputs: Sequence[TaskInput],
+    update_existing: bool = True,
+) -> TaskBatch:
+    """The caller locks any run sheets beforehand (see `app.crud.locks`), and commits."""
+    created_ids = await insert_missing_tasks(session, actor.hub_id, actor.id, inputs)
+    awbs = {item.awb for item in inputs}
+    locked_tasks = await lock_tasks(session, Task.hub_id == actor.hub_id, match_any(Task.awb, awbs))
+    tasks = {(task.awb, task.type): task for task in locked_tasks}
+
+    batch = TaskBatch()
+    seen_keys: set[tuple[str, TaskType]] = set()
+    for index, item in enumerate(inputs):
+        task = tasks.get(item.key)
+        reason = None
+        if item.key in seen_keys:
+            reason = SkipReason.DUPLICATE
+        elif task is None:
+            reason = SkipReason.OTHER_HUB
+        elif task.id in created_ids:
+            batch.saved.append((task, SaveResult.CREATED))
+        elif task.status is TaskStatus.DONE:
+            reason = SkipReason.ALREADY_DONE
+        elif not update_existing:
+            reason = SkipReason.ALREADY_EXISTS
+        else:
+            is_changed = edit_task(session, actor, task, get_updated_columns(task, item))
+            batch.saved.append((task, SaveResult.UPDATED if is_changed else SaveResult.UNCHANGED))
+        if reason:
+            batch.skipped.append(build_response(SkippedTask, item, index=index, reason=reason))
+        seen_keys.add(item.key)
+
+    await announce_batch(session, actor, batch, len(created_ids))
+    return batch
+
+
+def get_updated_columns(task: Task, item: TaskInput) -> dict[str, Any]:
+    # The coordinates of the previous address would send the agent to the wrong place.
+    cleared_columns = {"lat": None, "lng": None} if item.address != task.address else {}
+    return cleared_columns | item.get_changed_columns()
+
+
+async def announce_batch(
+    session: AsyncSession, actor: Principal, batch: TaskBatch, created_count: int
+) -> None:
+    sheet_ids = [task.run_sheet_id for task, result in batch.saved if result is SaveResult.UPDATED]
+    if created_count:
+        record_event(session, actor, AuditAction.TASKS_CREATED, task_count=created_count)
+    if sheet_ids:
+        await notify_sheet_agents(session, actor.hub_id, sheet_ids)
+    if created_count or sheet_ids:
+        publish_after_commit(session, Event(EventType.TASKS_CHANGED, actor.hub_id))
