@@ -35,7 +35,7 @@ async def verify_password(password: str, password_hash: str | None) -> bool:
 
 @cache
 def load_signing_key(secret: SecretStr) -> jwt.Key:
-    return jwt.Key.load(secret.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.Key.from_secret(secret.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def create_token(user_id: UUID, token_version: int, secret: SecretStr) -> str:

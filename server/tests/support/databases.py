@@ -10,7 +10,7 @@ from psycopg import sql
 from sqlalchemy import make_url
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
-ADMIN_DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql://localhost/postgres")
+ADMIN_DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql:///postgres")
 
 
 def migrate_database(database_url):

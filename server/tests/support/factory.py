@@ -32,9 +32,11 @@ class Factory:
         self.session.refresh(row)
         return row
 
+    def create_token(self, user):
+        return create_token(user.id, user.token_version, self.settings.jwt_secret)
+
     def build_headers(self, user):
-        token = create_token(user.id, user.token_version, self.settings.jwt_secret)
-        return {"Authorization": f"Bearer {token}"}
+        return {"Authorization": f"Bearer {self.create_token(user)}"}
 
     def create_hub(self, **columns):
         defaults = {
