@@ -2,7 +2,7 @@ from fastapi import APIRouter, Depends
 
 from app.api.dependencies import require_supervisor
 from app.api.error_handlers import describe_errors
-from app.api.supervisor import assignments, tasks, users
+from app.api.supervisor import assignments, imports, monitoring, reviews, run_sheets, tasks, users
 
 router = APIRouter(
     prefix="/supervisor",
@@ -12,3 +12,7 @@ router = APIRouter(
 router.include_router(users.router)
 router.include_router(tasks.router)
 router.include_router(assignments.router)
+router.include_router(monitoring.router)
+router.include_router(reviews.router)
+router.include_router(run_sheets.router)
+router.include_router(imports.router)

@@ -10,6 +10,7 @@ from app.models.enums import MediaKind
 from app.schemas.supervisor.attempts import AttemptDetail, ProofMedia
 from app.services.attempt_rules import compute_distance_m
 from app.services.supervisor.responses import build_response
+from app.services.supervisor.review_rules import can_void_cash
 
 
 async def describe_attempts(
@@ -35,11 +36,6 @@ async def describe_attempts(
         )
         for attempt in attempts
     ]
-
-
-def can_void_cash(attempt: Attempt) -> bool:
-    """Only a duplicate's cash can be voided. A shortfall of the winner shows at closing."""
-    return bool(attempt.cod_collected) and not attempt.is_applied and not attempt.is_cash_voided
 
 
 def get_media_kinds(attempt: Attempt) -> dict[UUID, MediaKind]:
