@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.models.base import Base, CreationTime, HubId, RunSheetId, TaskId, UserId
+from app.models.base import Base, HubId, RunSheetId, TaskId, UserId
 from app.models.enums import Outcome, Relation, ReviewDecision, ReviewReason, TaskStatus
 
 
@@ -43,7 +43,8 @@ class Attempt(Base):
     is_mock_location: Mapped[bool] = mapped_column(default=False)
     bulk_group_id: Mapped[UUID | None]
     captured_at: Mapped[datetime]
-    received_at: Mapped[CreationTime]
+    # `now()` would precede the wait for the task's lock, and so a closing that won the lock.
+    received_at: Mapped[datetime] = mapped_column(server_default=func.statement_timestamp())
 
     # These two are the first response, which a replay repeats. They never change.
     response_task_status: Mapped[TaskStatus]
