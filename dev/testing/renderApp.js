@@ -12,6 +12,12 @@ export const TABLET_WIDTH = 1024;
 // Screens wait for SQLite and for HTTP requests, which are slow while other suites run.
 configure({ asyncUtilTimeout: 15 * 1000 });
 
+// The services update their stores from I/O callbacks, which no act() can enclose. Tests await
+// the result with findBy and waitFor instead.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 export function setWindowWidth(width) {
   const size = { width, height: 800, scale: 2, fontScale: 1 };
   Dimensions.set({ window: size, screen: size });
