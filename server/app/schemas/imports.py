@@ -5,7 +5,7 @@ from pydantic import Field
 
 from app.models.enums import PaymentMode, TaskType
 from app.schemas.base import Schema
-from app.schemas.fields import Money
+from app.schemas.fields import Date, Money
 
 
 class ImportField(StrEnum):
@@ -35,6 +35,14 @@ ColumnMapping = dict[ImportField, str | None]
 class TemplateFormat(StrEnum):
     CSV = "csv"
     XLSX = "xlsx"
+
+
+class ImportQuery(Schema):
+    dry_run: bool = False
+    skip_invalid_rows: bool = False
+    date: Date | None = Field(
+        default=None, description="For rows with an agent and no date; defaults to the hub's today"
+    )
 
 
 class ImportAction(StrEnum):

@@ -1,0 +1,92 @@
+from collections import Counter
+from decimal import Decimal
+
+from app.models.enums import PaymentMode
+from app.schemas.imports import (
+    ColumnMapping,
+    ImportAction,
+    ImportFieldResponse,
+    ImportPreviewRow,
+    ImportProblem,
+    ImportResponse,
+    ImportSkippedRow,
+)
+from app.services.manifest.fields import FIELD_DEFINITIONS, REQUIRED_FIELDS
+from app.services.manifest.plan import ImportPlan, PlannedRow
+from app.services.manifest.table import Table
+
+MAX_LISTED_ROW_COUNT = 1000
+PREVIEW_ROW_COUNT = 20
+NEW_TASK_DEFAULTS = {
+    **dict.fromkeys(["lat", "lng"]),
+    "phone": "",
+    "pieces": 1,
+    "weight_kg": 0,
+    "payment_mode": PaymentMode.PREPAID,
+    "cod_amount": Decimal(0),
+}
+
+
+def list_mapping_problems(table: Table, mapping: ColumnMapping) -> list[ImportProblem]:
+    return [
+        ImportProblem(
+            row_number=table.header_row_number,
+            column_name=FIELD_DEFINITIONS[field].label,
+            value=None,
+            message=f"Choose the column that holds the field {FIELD_DEFINITIONS[field].label}.",
+        )
+        for field in REQUIRED_FIELDS
+        if mapping[field] is None
+    ]
+
+
+def build_report(
+    table: Table, mapping: ColumnMapping, plan: ImportPlan, is_dry_run: bool, is_written: bool
+) -> ImportResponse:
+    counted_rows = plan.rows if is_dry_run or is_written else []
+    action_counts = Counter(planned.action for planned in counted_rows)
+    skipped_rows = [planned for planned in counted_rows if planned.action is ImportAction.SKIP]
+    invalid_numbers = {problem.row_number for problem in plan.problems} - {table.header_row_number}
+    return ImportResponse(
+        is_written=is_written,
+        row_count=len(table.rows),
+        created_count=action_counts[ImportAction.CREATE],
+        updated_count=action_counts[ImportAction.UPDATE],
+        skipped_count=len(skipped_rows),
+        assigned_count=sum(planned.sheet_date is not None for planned in counted_rows),
+        invalid_row_count=len(invalid_numbers),
+        error_count=len(plan.problems),
+        errors=plan.problems[:MAX_LISTED_ROW_COUNT],
+        skipped_rows=list(map(describe_skipped_row, skipped_rows[:MAX_LISTED_ROW_COUNT])),
+        headers=table.headers,
+        column_mapping=mapping,
+        is_mapping_complete=all(mapping[field] for field in REQUIRED_FIELDS),
+        fields=[
+            ImportFieldResponse(
+                name=field,
+                label=definition.label,
+                description=definition.description,
+                is_required=definition.is_required,
+            )
+            for field, definition in FIELD_DEFINITIONS.items()
+        ],
+        preview=list(map(describe_preview_row, plan.rows[:PREVIEW_ROW_COUNT])),
+    )
+
+
+def describe_skipped_row(planned: PlannedRow) -> ImportSkippedRow:
+    row = planned.row
+    return ImportSkippedRow(
+        row_number=row.source.number, awb=row.task.awb, message=planned.skip_message
+    )
+
+
+def describe_preview_row(planned: PlannedRow) -> ImportPreviewRow:
+    row = planned.row
+    return ImportPreviewRow(
+        **NEW_TASK_DEFAULTS | {"type": row.task.type} | row.task.get_changed_columns(),
+        row_number=row.source.number,
+        action=planned.action,
+        agent_name=row.agent.name if row.agent else None,
+        date=planned.sheet_date or row.date,
+    )
