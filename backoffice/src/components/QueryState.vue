@@ -1,0 +1,42 @@
+<script setup>
+import { Warning } from '@element-plus/icons-vue';
+import { ElAlert, ElButton, ElSkeleton } from 'element-plus';
+
+import { getErrorMessage } from '../api/errors';
+import EmptyState from './EmptyState.vue';
+
+defineProps({
+  /** A query of api/queries.js. */
+  query: { type: Object, required: true },
+  /** Draws the loading and error states on a card, for use outside one. */
+  isFramed: Boolean,
+});
+</script>
+
+<template>
+  <template v-if="query.data">
+    <ElAlert
+      v-if="query.error"
+      class="screen-only"
+      type="warning"
+      :title="`This may be out of date. ${getErrorMessage(query.error)}`"
+      :closable="false"
+      show-icon
+    />
+    <slot :data="query.data" />
+  </template>
+  <EmptyState
+    v-else-if="query.error"
+    role="alert"
+    :class="{ card: isFramed }"
+    :icon="Warning"
+    tone="error"
+    title="This could not be loaded"
+    :text="getErrorMessage(query.error)"
+  >
+    <ElButton type="primary" @click="query.refetch()">Try again</ElButton>
+  </EmptyState>
+  <div v-else class="padded" :class="{ card: isFramed }" role="status" aria-label="Loading">
+    <ElSkeleton :rows="6" animated />
+  </div>
+</template>
