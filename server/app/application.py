@@ -70,7 +70,7 @@ def create_app(settings: Settings) -> FastAPI:
 
     # The middleware that is added last runs first.
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
-    app.add_middleware(GZipMiddleware, compresslevel=3)
+    app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(RequestLogMiddleware)
     if settings.cors_origins:
         app.add_middleware(

@@ -1,8 +1,7 @@
 from collections.abc import AsyncIterator, Callable, Coroutine
-from dataclasses import dataclass
 from typing import Annotated, Any
 
-from fastapi import Depends, Query, Request, Response
+from fastapi import Depends, Request, Response
 from fastapi.routing import APIRoute
 from fastapi.security import HTTPBearer
 from fastapi.security.utils import get_authorization_scheme_param
@@ -75,19 +74,3 @@ class UploadRoute(APIRoute):
             return await handle_request(request)
 
         return handle_authenticated_request
-
-
-@dataclass(frozen=True, slots=True)
-class PageRange:
-    limit: int
-    offset: int
-
-
-async def get_page_range(
-    limit: Annotated[int, Query(ge=1, le=500)] = 50,
-    offset: Annotated[int, Query(ge=0, le=1_000_000_000)] = 0,
-) -> PageRange:
-    return PageRange(limit, offset)
-
-
-Paging = Annotated[PageRange, Depends(get_page_range)]

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
-from datetime import timedelta
-from functools import cache
+from datetime import UTC, datetime, timedelta
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -22,6 +22,7 @@ password_context = CryptContext(schemes=["bcrypt_sha256"])
 class TokenClaims:
     user_id: UUID
     token_version: int
+    expires_at: datetime
 
 
 async def hash_password(password: str) -> str:
@@ -45,6 +46,15 @@ def create_token(user_id: UUID, token_version: int, secret: SecretStr) -> str:
 
 
 def decode_token(token: str, secret: SecretStr) -> TokenClaims:
+    claims = verify_token(token, secret)
+    if claims.expires_at <= get_now():
+        raise UnauthenticatedError("token is invalid or expired")
+    return claims
+
+
+@lru_cache(maxsize=4096)
+def verify_token(token: str, secret: SecretStr) -> TokenClaims:
+    """Cached because a phone repeats one token in every request. Failures are not cached."""
     try:
         payload = jwt.decode(
             token,
@@ -55,4 +65,5 @@ def decode_token(token: str, secret: SecretStr) -> TokenClaims:
         )
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("token is invalid or expired") from error
-    return TokenClaims(UUID(payload["sub"]), payload["ver"])
+    expires_at = datetime.fromtimestamp(payload["exp"], UTC)
+    return TokenClaims(UUID(payload["sub"]), payload["ver"], expires_at)

@@ -17,7 +17,7 @@ from pydantic import (
 
 AWB_PATTERN = re.compile(r"[!-~]{4,40}")
 # Wide enough for any wrong phone clock, narrow enough that date arithmetic cannot overflow.
-MIN_YEAR = 1900
+MIN_YEAR = 1969
 MAX_YEAR = 9000
 
 
@@ -45,6 +45,11 @@ def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+def normalize_money(amount: Decimal) -> Decimal:
+    """Rewrites forms such as "-0" and "0e-99999", whose exponent PostgreSQL refuses."""
+    return abs(amount).quantize(Decimal("0.01"))
+
+
 def format_money(amount: Decimal) -> str:
     return f"{amount:.2f}"
 
@@ -62,6 +67,7 @@ MoneyTotal = Annotated[
 Money = Annotated[
     Decimal,
     Field(ge=0, lt=10**10, decimal_places=2),
+    AfterValidator(normalize_money),
     PlainSerializer(format_money, when_used="json"),
     WithJsonSchema({"type": "string", "pattern": r"^\d{1,10}(\.\d{1,2})?$", "examples": ["500"]}),
 ]

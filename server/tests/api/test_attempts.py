@@ -191,6 +191,20 @@ def test_invalid_field_is_named_and_nothing_is_written(
     assert count_rows(Attempt) == 0
 
 
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("codCollected", "0e-99999"),
+        ("accuracyM", 1e308),
+        ("capturedAt", "2027-01-11T10:00:00+23:59"),
+    ],
+)
+def test_extreme_valid_value_is_stored_and_replayed(task, post_attempt, field, value):
+    body = build_attempt(task, **{field: value})
+
+    assert [post_attempt(body).status_code for _ in range(2)] == [201, 200]
+
+
 def test_text_length_counts_code_points(task, post_attempt):
     assert post_attempt(build_failed_attempt(task, remark="🚪" * 200)).status_code == 201
 

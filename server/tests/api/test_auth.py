@@ -84,10 +84,12 @@ def test_refresh_returns_a_working_token(agent_headers, refresh):
     assert refresh(build_headers(token)).status_code == 200
 
 
-def test_expired_token_is_refused(factory, agent, refresh, monkeypatch):
-    monkeypatch.setattr(security, "get_now", lambda: get_now() - timedelta(hours=72, seconds=1))
+def test_token_that_worked_is_refused_after_72_hours(agent_headers, refresh, monkeypatch):
+    assert refresh(agent_headers).status_code == 200
 
-    assert refresh(factory.build_headers(agent)).status_code == 401
+    monkeypatch.setattr(security, "get_now", lambda: get_now() + timedelta(hours=72))
+
+    assert refresh(agent_headers).status_code == 401
 
 
 @pytest.mark.parametrize(
