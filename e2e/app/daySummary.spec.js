@@ -1,16 +1,14 @@
 import { expect, test } from '../support/fixtures';
 import { openForm } from './pages/captureSteps';
-import { reconnect } from './pages/workdaySteps';
+import { reconnect, startDayOffline } from './pages/workdaySteps';
 
 const buildCodTask = (codAmount) => ({ paymentMode: 'COD', codAmount });
 
 test('the day summary made offline equals the server’s totals', async ({ app, hub, agent }) => {
-  const [pickup, ...deliveries] = await hub.assignTasks(agent, [
+  const [pickup, ...deliveries] = await startDayOffline({ app, hub, agent }, [
     { type: 'FORWARD_PICKUP' },
     ...['499.10', '1250.20', '75.00'].map(buildCodTask),
   ]);
-  await app.signIn(agent);
-  await app.setOnline(false);
   for (const task of deliveries.slice(0, 2)) {
     await openForm(app, task.awb, 'Deliver');
     await app.getButton('Full amount').click();

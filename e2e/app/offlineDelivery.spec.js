@@ -10,6 +10,7 @@ import {
   openDeliveries,
   openTab,
   reconnect,
+  startDayOffline,
 } from './pages/workdaySteps';
 
 function readStoredFiles(directory) {
@@ -25,9 +26,7 @@ test('a delivery captured offline survives a restart and reaches the server', as
   agent,
   mediaDirectory,
 }) => {
-  const [task] = await hub.assignTasks(agent, [{}]);
-  await app.signIn(agent);
-  await app.setOnline(false);
+  const [task] = await startDayOffline({ app, hub, agent }, [{}]);
 
   await openDeliveries(app);
   await getTaskRow(app, task).click();
@@ -57,9 +56,7 @@ test('from Home, a prepaid delivery takes 3 taps and the signature', async ({
   hub,
   agent,
 }) => {
-  const [task] = await hub.assignTasks(agent, [{}, { consigneeName: 'Kiran Rao' }]);
-  await app.signIn(agent);
-  await app.setOnline(false);
+  const [task] = await startDayOffline({ app, hub, agent }, [{}, { consigneeName: 'Kiran Rao' }]);
   await app.page.evaluate(() => {
     window.tapCount = 0;
     const countTap = ({ target }) => {

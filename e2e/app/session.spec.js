@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { deliverNextStop, getSyncBadge, reconnect } from './pages/workdaySteps';
+import { deliverNextStop, getSyncBadge, reconnect, startDayOffline } from './pages/workdaySteps';
 
 test('an inactive account is refused', async ({ app, hub, agent }) => {
   await hub.setUserActive(agent, false);
@@ -11,9 +11,7 @@ test('an inactive account is refused', async ({ app, hub, agent }) => {
 });
 
 test('sign-out is blocked until the queue is sent', async ({ app, hub, agent }) => {
-  await hub.assignTasks(agent, [{}]);
-  await app.signIn(agent);
-  await app.setOnline(false);
+  await startDayOffline({ app, hub, agent }, [{}]);
   await deliverNextStop(app);
 
   await app.getButton('Sign out').click();
@@ -30,9 +28,7 @@ test('proof outlives a deactivation and is sent after the next sign-in', async (
   hub,
   agent,
 }) => {
-  const [task] = await hub.assignTasks(agent, [{}]);
-  await app.signIn(agent);
-  await app.setOnline(false);
+  const [task] = await startDayOffline({ app, hub, agent }, [{}]);
   await deliverNextStop(app);
   await expect(getSyncBadge(app, '1 pending')).toBeVisible();
 

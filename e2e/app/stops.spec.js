@@ -8,18 +8,17 @@ import {
   openDeliveries,
   openTab,
   reconnect,
+  startDayOffline,
 } from './pages/workdaySteps';
 
 const POSITION = { lat: 12.9719, lng: 77.6412 };
 const buildStopToTheNorth = (latitudeOffset) => ({ lat: POSITION.lat + latitudeOffset });
 
 test('the stop order survives a restart and a download', async ({ app, hub, agent }) => {
-  const [unmapped, far, near, middle] = await hub.assignTasks(agent, [
+  const [unmapped, far, near, middle] = await startDayOffline({ app, hub, agent }, [
     { lat: null, lng: null },
     ...[0.04, 0.01, 0.02].map(buildStopToTheNorth),
   ]);
-  await app.signIn(agent);
-  await app.setOnline(false);
   await app.callControl('setPosition', POSITION);
 
   await openDeliveries(app);
@@ -36,9 +35,10 @@ test('the stop order survives a restart and a download', async ({ app, hub, agen
 });
 
 test('any stop can be made the next one offline', async ({ app, hub, agent }) => {
-  const [, task] = await hub.assignTasks(agent, [{}, { consigneeName: 'Kiran Rao', lat: 12.99 }]);
-  await app.signIn(agent);
-  await app.setOnline(false);
+  const [, task] = await startDayOffline({ app, hub, agent }, [
+    {},
+    { consigneeName: 'Kiran Rao', lat: 12.99 },
+  ]);
 
   await openForm(app, task.awb, 'Make this the next stop');
   await expect(app.getText('Kiran Rao is your next stop')).toBeVisible();
@@ -48,9 +48,7 @@ test('any stop can be made the next one offline', async ({ app, hub, agent }) =>
 });
 
 test('Navigate hands the stop to the navigation app offline', async ({ app, hub, agent }) => {
-  const [task] = await hub.assignTasks(agent, [{ lat: 12.98, lng: 77.65 }]);
-  await app.signIn(agent);
-  await app.setOnline(false);
+  const [task] = await startDayOffline({ app, hub, agent }, [{ lat: 12.98, lng: 77.65 }]);
 
   await openForm(app, task.awb, 'Navigate');
 
@@ -60,9 +58,7 @@ test('Navigate hands the stop to the navigation app offline', async ({ app, hub,
 
 test('the other parcels at an address open as a bulk delivery', async ({ app, hub, agent }) => {
   const floors = [3, 5, 6].map((floor) => ({ address: `Floor ${floor}, Orion Tech Park, Domlur` }));
-  const [otherTask, ...tasks] = await hub.assignTasks(agent, [{}, ...floors]);
-  await app.signIn(agent);
-  await app.setOnline(false);
+  const [otherTask, ...tasks] = await startDayOffline({ app, hub, agent }, [{}, ...floors]);
 
   await openForm(app, tasks[0].awb, /^2 more parcels here/);
   await app.drawSignature();
@@ -79,9 +75,7 @@ test('Try again offline keeps both attempts, and they do not clash', async ({
   hub,
   agent,
 }) => {
-  const [task] = await hub.assignTasks(agent, [{}]);
-  await app.signIn(agent);
-  await app.setOnline(false);
+  const [task] = await startDayOffline({ app, hub, agent }, [{}]);
   await openForm(app, task.awb, 'Failed');
   await app.getField('Reason').selectOption('CONSIGNEE_UNAVAILABLE');
   await addFailurePhoto(app, 1);

@@ -1,12 +1,10 @@
 import { ApiClient } from '../support/ApiClient';
 import { buildFailure } from '../support/captures';
 import { expect, test } from '../support/fixtures';
-import { deliverNextStop, getSyncBadge } from './pages/workdaySteps';
+import { deliverNextStop, getSyncBadge, startDayOffline } from './pages/workdaySteps';
 
 async function deliverOffline({ app, hub, agent }) {
-  const [task] = await hub.assignTasks(agent, [{}]);
-  await app.signIn(agent);
-  await app.setOnline(false);
+  const [task] = await startDayOffline({ app, hub, agent }, [{}]);
   await deliverNextStop(app);
   await getSyncBadge(app, '1 pending').click();
   return task;

@@ -1,5 +1,5 @@
 import { formatDistance } from '../domain/geo';
-import { useAction } from '../hooks/useAction';
+import { useActionWithToast } from '../hooks/useActionWithToast';
 import { useAgent } from '../hooks/useServices';
 import { formatCount } from '../utils/text';
 import { showInfoToast, showSuccessToast } from '../utils/toast';
@@ -19,7 +19,7 @@ function showOrderToast({ stopCount, distanceM, hasPosition }) {
 
 export function OrderStopsDialog({ onClose }) {
   const agent = useAgent();
-  const orderStops = useAction(async () => {
+  const orderStops = useActionWithToast(async () => {
     showOrderToast(await agent.stops.optimizeOrder());
     onClose();
   });

@@ -1,12 +1,12 @@
 import { showInfoToast } from '../utils/toast';
-import { useAction } from './useAction';
+import { useActionWithToast } from './useActionWithToast';
 import { useServices } from './useServices';
 import { useTrackingStatus } from './useStatus';
 
 export function useDuty() {
   const { tracking } = useServices();
   const { isOnDuty } = useTrackingStatus();
-  const { run } = useAction(async () => {
+  const { run } = useActionWithToast(async () => {
     await tracking.setOnDuty(!isOnDuty);
     showInfoToast(isOnDuty ? 'Duty ended. Your location is no longer shared.' : 'Duty started');
   });

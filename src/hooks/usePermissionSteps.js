@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Permission } from '../constants/enums';
-import { useAction } from './useAction';
+import { useActionWithToast } from './useActionWithToast';
 import { useDevice, useServices } from './useServices';
 
 export const PERMISSION_STEPS = [
@@ -52,11 +52,11 @@ export function usePermissionSteps() {
     }
   }
 
-  const allow = useAction(async () => {
+  const allow = useActionWithToast(async () => {
     await PERMISSION_STEPS[stepIndex].request(device);
     await advanceStep();
   });
-  const skip = useAction(advanceStep);
+  const skip = useActionWithToast(advanceStep);
 
   return { stepIndex, allow: allow.run, skip: skip.run, isRequesting: allow.isRunning };
 }

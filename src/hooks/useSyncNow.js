@@ -1,5 +1,5 @@
 import { showInfoToast } from '../utils/toast';
-import { useAction } from './useAction';
+import { useActionWithToast } from './useActionWithToast';
 import { useAgent } from './useServices';
 import { useSyncStatus } from './useStatus';
 
@@ -7,7 +7,7 @@ import { useSyncStatus } from './useStatus';
 export function useSyncNow({ shouldRetryRejected = false } = {}) {
   const { sync } = useAgent();
   const isOnline = useSyncStatus((status) => status.isOnline);
-  const { run, isRunning } = useAction(() => {
+  const { run, isRunning } = useActionWithToast(() => {
     if (!isOnline) {
       showInfoToast('No network', 'Syncing starts by itself when the network is back.');
     }

@@ -39,7 +39,7 @@ export function PermissionsScreen() {
 
   return (
     <FormScreen scrollingHeader={introduction} actions={actions}>
-      <AppText variant="label" color="textVariant" aria-live="polite">
+      <AppText variant="label" color="textVariant">
         {`Step ${stepIndex + 1} of ${PERMISSION_STEPS.length}`}
       </AppText>
       {PERMISSION_STEPS.slice(stepIndex).map(({ icon, title, purpose }, index) => (

@@ -113,7 +113,9 @@ export function SyncQueueScreen() {
   const queueQuery = useSyncQueue();
   const status = useSyncStatus();
   const subtitle = joinParts(
-    status.pendingCount > 0 ? `${status.pendingCount} pending` : 'Nothing pending',
+    status.pendingCount + status.rejectedCount === 0 && 'Nothing pending',
+    status.pendingCount > 0 && `${status.pendingCount} pending`,
+    status.rejectedCount > 0 && `${status.rejectedCount} not sent`,
     status.lastSyncedAt && `last synced ${formatTime(status.lastSyncedAt)}`,
   );
 

@@ -42,3 +42,11 @@ export async function expectRowOrder(app, tasks) {
     expect(offsets).toEqual(offsets.toSorted((first, second) => first - second));
   }).toPass();
 }
+
+/** Assigns `partialTasks`, signs in and goes offline on Home. Resolves with the tasks. */
+export async function startDayOffline({ app, hub, agent }, partialTasks) {
+  const tasks = await hub.assignTasks(agent, partialTasks);
+  await app.signIn(agent);
+  await app.setOnline(false);
+  return tasks;
+}

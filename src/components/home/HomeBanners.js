@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { HOUR_MS } from '../../constants/durations';
 import { DraftForm } from '../../constants/enums';
-import { useAction } from '../../hooks/useAction';
+import { useActionWithToast } from '../../hooks/useActionWithToast';
 import { useAgent } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { useSyncNow } from '../../hooks/useSyncNow';
@@ -56,14 +56,14 @@ export function DraftBanner({ draft }) {
 export function RejectedClaimsBanner({ rejectedClaims }) {
   const navigation = useNavigation();
   const agent = useAgent();
-  const dismiss = useAction(() => agent.selfRunSheets.dismissRejectedClaims());
+  const dismiss = useActionWithToast(() => agent.selfRunSheets.dismissRejectedClaims());
   const listedAwbs = rejectedClaims.slice(0, MAX_LISTED_AWBS).map((task) => task.awb);
   const unlistedCount = rejectedClaims.length - listedAwbs.length;
 
   return (
     <Banner
       tone="error"
-      title={`${formatCount(rejectedClaims.length, 'shipment')} not accepted on your self-DRS`}
+      title={`Self-DRS: ${formatCount(rejectedClaims.length, 'AWB')} not accepted`}
       message={listedAwbs.join(', ') + (unlistedCount > 0 ? ` and ${unlistedCount} more` : '')}
       actions={[
         { title: 'See why', onPress: () => navigation.navigate('SyncQueue') },

@@ -1,5 +1,5 @@
 import { Permission } from '../../constants/enums';
-import { useAction } from '../../hooks/useAction';
+import { useActionWithToast } from '../../hooks/useActionWithToast';
 import { useDevice, useServices } from '../../hooks/useServices';
 import { useTrackingStatus } from '../../hooks/useStatus';
 import { Banner } from '../Banner';
@@ -47,7 +47,7 @@ export function LocationBanner() {
   const device = useDevice();
   const { tracking } = useServices();
   const { problem } = useTrackingStatus();
-  const applyRemedy = useAction(async () => {
+  const applyRemedy = useActionWithToast(async () => {
     await PROBLEMS[problem].remedy.apply(device);
     await tracking.refresh();
   });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useAction } from '../../hooks/useAction';
+import { useActionWithToast } from '../../hooks/useActionWithToast';
 import { useServices } from '../../hooks/useServices';
 import { useSyncStatus } from '../../hooks/useStatus';
 import { formatCount } from '../../utils/text';
@@ -22,7 +22,7 @@ function getSignOutWarning({ pendingCount, rejectedCount, isOnline }) {
     return {
       icon: 'alert-circle-outline',
       title: 'Sign out with unsent work?',
-      message: `The server refused ${formatCount(rejectedCount, 'item')}. Refused work stays on this phone for your next sign-in.`,
+      message: `The server refused ${formatCount(rejectedCount, 'item')}. Nothing is deleted from this phone.`,
     };
   }
   if (!isOnline) {
@@ -40,7 +40,7 @@ export function SignOutButton() {
   const { session } = useServices();
   const currentWarning = getSignOutWarning(useSyncStatus());
   const [shownWarning, setShownWarning] = useState(null);
-  const signOut = useAction(() => session.signOut());
+  const signOut = useActionWithToast(() => session.signOut());
   const closeDialog = () => setShownWarning(null);
   const closeDialogBefore = (callback) => () => {
     closeDialog();

@@ -34,7 +34,7 @@ export function BulkDeliveryBar({ tasks }) {
         <Dialog
           icon="people-outline"
           title="Different names and addresses"
-          message={`Is one person signing for all ${tasks.length} parcels?`}
+          message={`Is one person signing for these ${tasks.length} parcels?`}
           actions={[
             { title: 'Deliver together', onPress: openCapture },
             { title: 'Change selection', onPress: closeDialog },

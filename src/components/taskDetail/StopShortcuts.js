@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { findSameAddressTasks } from '../../domain/bulkDelivery';
 import { isOpenTask } from '../../domain/tasks';
-import { useAction } from '../../hooks/useAction';
+import { useActionWithToast } from '../../hooks/useActionWithToast';
 import { useWorkday } from '../../hooks/useAgentQueries';
 import { useAgent } from '../../hooks/useServices';
 import { useTaskDetailStyles } from '../../styles/taskDetailStyles';
@@ -20,7 +20,7 @@ export function StopShortcuts({ task }) {
   const sameAddressTasks = findSameAddressTasks(task, openTasks);
   const otherParcelCount = sameAddressTasks.length - 1;
   const canMakeNext = openTasks.findIndex(({ id }) => id === task.id) > 0;
-  const makeNext = useAction(async () => {
+  const makeNext = useActionWithToast(async () => {
     await agent.stops.makeNext(task.id);
     showSuccessToast(`${getConsigneeText(task)} is your next stop`);
   });

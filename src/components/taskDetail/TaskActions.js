@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { isPickup } from '../../domain/tasks';
-import { useAction } from '../../hooks/useAction';
+import { useActionWithToast } from '../../hooks/useActionWithToast';
 import { useAgent } from '../../hooks/useServices';
 import { useTaskDetailStyles } from '../../styles/taskDetailStyles';
 import { showSuccessToast } from '../../utils/toast';
@@ -32,7 +32,7 @@ export function OpenTaskActions({ task }) {
 
 export function FailedTaskActions({ task, onRetried }) {
   const agent = useAgent();
-  const retry = useAction(async () => {
+  const retry = useActionWithToast(async () => {
     await agent.selfRunSheets.retryTask(task.id);
     showSuccessToast('Ready for another attempt', `${task.awb} is on a new self-DRS.`);
     onRetried?.();

@@ -3,7 +3,7 @@ import { showErrorToast } from '../utils/toast';
 import { useAsyncAction } from './useAsyncAction';
 
 /** A useAsyncAction for controls that have no room for an error text: it shows a toast. */
-export function useAction(perform) {
+export function useActionWithToast(perform) {
   const { run, isRunning } = useAsyncAction(async () => {
     try {
       await perform();
