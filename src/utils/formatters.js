@@ -24,14 +24,19 @@ export function createFormatters(hub, clock) {
 
   const formatTime = (timestamp) => timeFormat.format(timestamp);
   const formatDate = (date) => formatWithoutCommas(dateFormat, Date.parse(`${date}T00:00:00Z`));
+  const formatDateTime = (timestamp) =>
+    `${formatDate(resolveDate(timestamp))}, ${formatTime(timestamp)}`;
+  const getToday = () => resolveDate(clock.now());
   return {
     locale,
     currencySymbol: getCurrencySymbol(hub),
     formatMoney: createMoneyFormatter(hub),
     formatTime,
     formatDate,
-    formatDateTime: (timestamp) =>
-      `${formatDate(resolveDate(timestamp))}, ${formatTime(timestamp)}`,
-    getToday: () => resolveDate(clock.now()),
+    formatDateTime,
+    /** Omits the date only when it is today's. */
+    formatRecentTime: (timestamp) =>
+      resolveDate(timestamp) === getToday() ? formatTime(timestamp) : formatDateTime(timestamp),
+    getToday,
   };
 }
