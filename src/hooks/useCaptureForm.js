@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import Toast from 'react-native-toast-message';
 
 import { AcquisitionState } from '../constants/enums';
 import { LocationPermissionError } from '../domain/errors';
@@ -34,13 +35,15 @@ export function useCaptureForm({ validate, saveAttempt, successToast, ...draftOp
     setPhase(nextPhase);
   }
 
-  usePreventRemove(draft.isEdited, ({ data }) => {
+  usePreventRemove(draft.isEdited || phase !== 'EDITING', ({ data }) => {
     if (phaseRef.current === 'LEAVING') navigation.dispatch(data.action);
     if (phaseRef.current === 'EDITING') setBlockedAction(data.action);
   });
 
   async function saveWithFix() {
     Keyboard.dismiss();
+    // The previous stop's confirmation would cover this save's error.
+    Toast.hide();
     setSaveError(null);
     try {
       enterPhase('WAITING_FOR_FIX');

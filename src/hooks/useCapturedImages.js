@@ -13,7 +13,7 @@ export function useCapturedImages(draftKey) {
 
   async function storeImage(kind, sourceUri, edits) {
     const { uri } = await compressImage(device, sourceUri, edits);
-    return drafts.storeImage(draftKey, { kind, sourceUri: uri });
+    return drafts.storeImage(draftKey, { kind, sourceUri: uri }).finally(() => removeImages(uri));
   }
 
   return { storeImage, removeImages, createPreview: (uri) => createPreviewImage(device, uri) };

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { chooseOption, openCaptureForm, waitForRecords } from '../../dev/testing/captureActions';
-import { pressButton } from '../../dev/testing/renderApp';
+import { pressButton, pressTab } from '../../dev/testing/renderApp';
 
 const COD_TASK = { paymentMode: 'COD', codAmount: '500.00' };
 
@@ -15,7 +15,7 @@ describe('a delivery', () => {
     device.controls.sign();
     await pressButton('Save delivery');
     await screen.findByText('Delivery saved');
-    fireEvent.press(await screen.findByRole('tab', { name: /^Done/ }));
+    await pressTab('Done');
     expect(await screen.findByRole('button', { name: /^Meera Nair.*Done/ })).toBeOnTheScreen();
     await pressButton('Back');
     expect(await screen.findByText('1 pending')).toBeOnTheScreen();
@@ -75,6 +75,18 @@ describe('a delivery', () => {
     const [media] = await waitForRecords(server.state.media, 1);
     expect(media.content.toString('base64')).toBe(signature.pngBase64);
   });
+});
+
+test('a shipment that is withdrawn in the middle of the form can still be saved', async () => {
+  const { device, server, agent, task } = await openDelivery({});
+  device.controls.sign();
+
+  server.withdrawTask(task.id);
+  await act(() => agent.sync.syncNow());
+  expect(await screen.findByText(`${task.awb} was taken off your sheet`)).toBeOnTheScreen();
+  await pressButton('Save delivery');
+
+  expect(await waitForRecords(server.state.attempts, 1)).toMatchObject([{ outcome: 'DONE' }]);
 });
 
 describe('the receiver', () => {
@@ -188,6 +200,17 @@ describe('location', () => {
 
     const [attempt] = await waitForRecords(server.state.attempts, 1);
     expect(attempt.accuracyM).toBe(240);
+  });
+
+  test('Back does not interrupt a save that waits for a fix', async () => {
+    await openCaptureForm({ type: 'FORWARD_PICKUP' }, 'Picked up', ({ device }) =>
+      device.controls.setAutomaticFix(null),
+    );
+
+    await pressButton('Save pickup');
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Finding your location' })).toBeOnTheScreen();
   });
 
   test('far from the address, the distance is shown and the save goes through', async () => {

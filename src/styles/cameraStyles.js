@@ -9,6 +9,8 @@ export const useCameraStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   viewport: { flex: 1, overflow: 'hidden', borderRadius: RADII.card },
   controls: { ...CENTERED_COLUMN, gap: 12, padding: SIZES.gutter },
+  row: { flexDirection: 'row' },
+  sideControls: { width: 240 },
   problem: { ...CENTERED_COLUMN, flex: 1, justifyContent: 'center', padding: SIZES.gutter },
   shutter: {
     alignSelf: 'center',

@@ -9,7 +9,6 @@ export const usePodCaptureStyles = createThemedStyles((colors) => ({
   signatureField: { marginTop: -12, gap: 0 },
   signatureBox: {
     height: 168,
-    marginTop: -6,
     marginBottom: 6,
     overflow: 'hidden',
     borderRadius: RADII.card,

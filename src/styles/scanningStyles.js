@@ -30,14 +30,15 @@ export const useScanningStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.camera,
   },
-  collapsedViewport: { height: 0, paddingVertical: 0 },
+  collapsedWrapper: { height: 0, overflow: 'hidden' },
   listContent: {
     flexGrow: 1,
     gap: 8,
     paddingHorizontal: SIZES.gutter,
     paddingBottom: SIZES.gutter,
   },
-  wideListContent: { paddingTop: SIZES.gutter },
+  sideListPane: { gap: 8, paddingTop: SIZES.gutter },
+  sideNotice: { paddingHorizontal: SIZES.gutter },
   listMessage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 6, padding: 16 },
 
   parcelRow: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 8 },

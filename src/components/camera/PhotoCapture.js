@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -18,6 +18,8 @@ export function PhotoCapture({ title, hint, problemMessage, onCapture, onClose }
   const styles = useCameraStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const { PhotoCamera } = useDevice().components;
   const camera = useCamera();
   const cameraRef = useRef(null);
@@ -40,13 +42,13 @@ export function PhotoCapture({ title, hint, problemMessage, onCapture, onClose }
           />
         </View>
       ) : (
-        <>
+        <View style={[styles.fill, isLandscape && styles.row, { marginBottom: insets.bottom }]}>
           <View style={styles.viewport}>
             {camera.shouldMount && (
               <PhotoCamera ref={cameraRef} style={styles.fill} {...camera.cameraProps} />
             )}
           </View>
-          <View style={[styles.controls, { marginBottom: insets.bottom }]}>
+          <View style={[styles.controls, isLandscape && styles.sideControls]}>
             {capture.errorMessage ? (
               <Banner tone="error" title="The photo was not saved" message={capture.errorMessage} />
             ) : (
@@ -66,7 +68,7 @@ export function PhotoCapture({ title, hint, problemMessage, onCapture, onClose }
               </View>
             </Touchable>
           </View>
-        </>
+        </View>
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { captureFormStyles as styles } from '../../styles/captureFormStyles';
 import { Button } from '../Button';
@@ -8,9 +8,13 @@ import { FormScreen } from '../FormScreen';
 import { CaptureNotice } from './CaptureNotice';
 import { LocationLine } from './LocationLine';
 
+// A phone in landscape has no room for the signature pad above a stacked notice and button.
+const MIN_STACKED_ACTIONS_HEIGHT = 480;
+
 /** The frame around the fields of a useCaptureForm. `saveButton` is Button props. */
 export function CaptureForm({ form, tasks, header, saveButton, children }) {
   const screenRef = useRef(null);
+  const isShortWindow = useWindowDimensions().height < MIN_STACKED_ACTIONS_HEIGHT;
   const { leavePrompt } = form;
 
   function submitForm() {
@@ -18,20 +22,24 @@ export function CaptureForm({ form, tasks, header, saveButton, children }) {
   }
 
   const actions = (
-    <>
-      <CaptureNotice form={form} tasks={tasks} />
+    <View style={[styles.actions, isShortWindow && styles.actionRow]}>
+      <CaptureNotice form={form} tasks={tasks} style={isShortWindow && styles.rowNotice} />
       <Button
         {...saveButton}
         title={form.isWaitingForFix ? 'Finding your location' : saveButton.title}
         isLoading={form.isBusy}
         onPress={submitForm}
+        style={isShortWindow && styles.rowButton}
       />
-    </>
+    </View>
   );
 
   return (
     <FormScreen ref={screenRef} header={header} actions={actions}>
-      <View style={[styles.fields, form.isBusy && styles.lockedFields]}>{children}</View>
+      {/* Without `collapsable`, locking would re-parent the signature pad's native view. */}
+      <View collapsable={false} style={[styles.fields, form.isBusy && styles.lockedFields]}>
+        {children}
+      </View>
       <LocationLine location={form.location} />
       {leavePrompt && (
         <Dialog

@@ -22,9 +22,12 @@ function Viewport({ scanner, height }) {
   if (scanner.camera.problem)
     return isKeyboardVisible ? null : <ScannerProblem scanner={scanner} />;
   return (
-    <View style={[styles.viewport, { height }, isKeyboardVisible && styles.collapsedViewport]}>
-      <ScannerCamera scanner={scanner} />
-      <View style={styles.frame} />
+    // The wrapper collapses, not the viewport: a camera view without a size has no surface to run on.
+    <View collapsable={false} style={isKeyboardVisible && styles.collapsedWrapper}>
+      <View style={[styles.viewport, { height }]}>
+        <ScannerCamera scanner={scanner} />
+        <View style={styles.frame} />
+      </View>
     </View>
   );
 }
@@ -70,16 +73,22 @@ export function ScanListScreen({
         >
           <Viewport scanner={scanner} height={viewportHeight} />
           <AwbEntry scanner={scanner} buttonTitle={entryTitle} isLabelHidden />
-          <ScanNotice scanner={scanner} />
+          {!isWide && <ScanNotice scanner={scanner} />}
         </ScrollView>
-        <FlatList
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          style={styles.listPane}
-          contentContainerStyle={[styles.listContent, isWide && styles.wideListContent]}
-          ListEmptyComponent={<ListMessage {...emptyText} />}
-          {...list}
-        />
+        <View style={[styles.listPane, isWide && styles.sideListPane]}>
+          {isWide && scanner.notice && (
+            <View style={styles.sideNotice}>
+              <ScanNotice scanner={scanner} />
+            </View>
+          )}
+          <FlatList
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.listContent}
+            ListEmptyComponent={<ListMessage {...emptyText} />}
+            {...list}
+          />
+        </View>
       </View>
       {children}
     </Screen>
