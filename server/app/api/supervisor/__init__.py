@@ -2,7 +2,16 @@ from fastapi import APIRouter, Depends
 
 from app.api.dependencies import require_supervisor
 from app.api.error_handlers import describe_errors
-from app.api.supervisor import assignments, imports, monitoring, reviews, run_sheets, tasks, users
+from app.api.supervisor import (
+    assignments,
+    exports,
+    imports,
+    monitoring,
+    reviews,
+    run_sheets,
+    tasks,
+    users,
+)
 
 router = APIRouter(
     prefix="/supervisor",
@@ -16,3 +25,4 @@ router.include_router(monitoring.router)
 router.include_router(reviews.router)
 router.include_router(run_sheets.router)
 router.include_router(imports.router)
+router.include_router(exports.router)

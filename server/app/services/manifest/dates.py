@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from contextlib import suppress
 from datetime import date, datetime
 
+from app.core.formatting import format_date
 from app.services.manifest.errors import InvalidCellError
 
 TIME_SUFFIX_PATTERN = re.compile(r"[T ]\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[AP]M)?$", re.I)
@@ -51,7 +52,7 @@ def parse_date(text: str, file_formats: tuple[str, ...] | None) -> date:
     if not values:
         raise InvalidCellError("This is not a date. Write it as year-month-day: 2027-03-25.")
     if len(values) > 1:
-        first, second = (f"{value.day} {value:%B %Y}" for value in values)
+        first, second = map(format_date, values)
         raise InvalidCellError(
             f"This could mean {first} or {second}. Write the month's name, or save the file as "
             ".xlsx, which keeps dates exact."

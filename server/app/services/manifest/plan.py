@@ -7,6 +7,7 @@ from datetime import date
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.clock import get_today
+from app.core.formatting import format_date
 from app.crud import imports
 from app.models import Hub, Task
 from app.models.enums import TaskStatus, TaskType
@@ -60,7 +61,7 @@ async def plan_import(
             message = "This agent's account is deactivated."
             plan.problems.append(parser.build_problem(row.source, ImportField.AGENT, message))
         elif sheet_date < today:
-            message = f"The run sheet date, {sheet_date.day} {sheet_date:%B %Y}, is in the past."
+            message = f"The run sheet date, {format_date(sheet_date)}, is in the past."
             plan.problems.append(parser.build_problem(row.source, ImportField.DATE, message))
         else:
             action = ImportAction.UPDATE if task else ImportAction.CREATE
