@@ -28,6 +28,12 @@ const UNVERIFIED_TASK_DETAILS = {
   attemptCount: 0,
 };
 
+/** As on the server, a task without details stays unverified, so that its form still takes cash. */
+function getReopenedStatus({ status, consigneeName }) {
+  if (status !== TaskStatus.FAILED) return status;
+  return consigneeName === '' ? TaskStatus.PENDING_VERIFY : TaskStatus.PENDING;
+}
+
 async function listItems(connection) {
   return (await getProperty(connection, Property.SELF_RUN_SHEET_ITEMS)) ?? [];
 }
@@ -90,7 +96,7 @@ export function createSelfRunSheetService(context, sync) {
         ...task,
         runSheetId: runSheet.id,
         listIndex: firstListIndex + index,
-        status: task.status === TaskStatus.FAILED ? TaskStatus.PENDING : task.status,
+        status: getReopenedStatus(task),
       })),
     );
     const queueItem = {

@@ -164,3 +164,15 @@ test('sends a failure and its offline retry without a clash', async () => {
     { outcome: 'FAILED', syncState: 'SYNCED', reviewReasons: [] },
   ]);
 });
+
+test('takes cash for an unverified task that is tried again offline', async () => {
+  const environment = await createSignedInEnvironment();
+  environment.device.controls.setOnline(false);
+  const [task] = await environment.submitSelfRunSheet(['XX00000001']);
+  await environment.recordFailure(task);
+  await environment.agent.selfRunSheets.retryTask(task.id);
+
+  await environment.deliver(task, { codCollectedMinor: 25_000 });
+
+  expect((await environment.agent.queries.getWorkday()).cashInHandMinor).toBe(25_000);
+});
