@@ -36,7 +36,8 @@ function createHandle(connection) {
  * connection, so every read and write waits for one mutex. Callbacks do no network or file I/O.
  */
 export async function openDatabase(device, fileName) {
-  const handle = createHandle(await device.database.open(fileName));
+  const connection = await device.database.open(fileName);
+  const handle = createHandle(connection);
   const mutex = new Mutex();
 
   async function runTransaction(callback) {
@@ -52,8 +53,14 @@ export async function openDatabase(device, fileName) {
     }
   }
 
-  await handle.runScript(PRAGMAS);
-  await runTransaction(applyMigrations);
+  try {
+    await handle.runScript(PRAGMAS);
+    await runTransaction(applyMigrations);
+  } catch (error) {
+    // The caller opens the file again when the agent retries.
+    await connection.closeAsync();
+    throw error;
+  }
   return {
     read: (callback) => mutex.runExclusive(() => callback(handle)),
     write: (callback) => mutex.runExclusive(() => runTransaction(callback)),

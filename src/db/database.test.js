@@ -51,3 +51,14 @@ test('refuses a file that a newer release has migrated', async () => {
     'user_version=999',
   );
 });
+
+test('opens a file again after a full disk has failed its migration', async () => {
+  const device = createTestDevice();
+  device.controls.setDiskFull(true);
+  await expect(openDatabase(device, FILE_NAME)).rejects.toThrow('disk is full');
+  device.controls.setDiskFull(false);
+
+  const database = await openDatabase(device, FILE_NAME);
+
+  expect(await readProperty(database, 'key')).toBeNull();
+});
