@@ -22,6 +22,8 @@ export async function purgeStorage(context) {
   await database.write(async (transaction) => {
     await deleteClosedRunSheets(transaction, cutoff);
     await deleteOrphanedAttempts(transaction);
+    // A clock that is ahead also purges today's closed sheets, which a 304 would not bring back.
+    await setProperty(transaction, Property.DOWNLOAD_ETAG, null);
     await setProperty(transaction, Property.PURGE_DATE, today);
   });
   await notifyChange();

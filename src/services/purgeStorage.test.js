@@ -64,3 +64,15 @@ test('keeps a closed sheet with a draft, and the photo of that draft', async () 
   expect(await environment.agent.queries.getTasks([task.id])).toHaveLength(1);
   expect(environment.device.controls.listFiles()).toEqual([photos[0].path]);
 });
+
+test("downloads today's closed sheet again after a wrong clock has purged it", async () => {
+  const environment = await createSignedInEnvironment({ tasks: [{}] });
+  await environment.deliver(environment.tasks[0]);
+  await closeSheet(environment);
+  await purgeAfterDays(environment, 8);
+  environment.device.controls.setClock(environment.device.clock.now() - 8 * DAY_MS);
+
+  await environment.agent.sync.syncNow();
+
+  expect(await environment.listTasks()).toMatchObject([{ status: 'DONE' }]);
+});
