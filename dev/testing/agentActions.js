@@ -1,22 +1,12 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
+import { buildFix, buildSignature } from './captureValues';
 import { createTestEnvironment } from './createTestEnvironment';
 
-const ONE_PIXEL_PNG_BASE64 =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==';
+export { buildFix, buildSignature };
+
 const POLL_INTERVAL_MS = 10;
 const MAX_POLL_COUNT = 2000;
-
-/** `suffix` is appended to the image bytes, so that signatures can be told apart. */
-export function buildSignature(suffix = '') {
-  const content = Buffer.concat([Buffer.from(ONE_PIXEL_PNG_BASE64, 'base64'), Buffer.from(suffix)]);
-  const stroke = [10, 60, 120].map((x) => ({ x, y: x / 2 }));
-  return { pngBase64: content.toString('base64'), strokes: [stroke] };
-}
-
-export function buildFix(overrides) {
-  return { lat: 12.9719, lng: 77.6412, accuracyM: 8, timestamp: 0, isMock: false, ...overrides };
-}
 
 export async function waitUntil(isSatisfied) {
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {

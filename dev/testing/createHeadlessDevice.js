@@ -39,7 +39,9 @@ function startProcess(phone) {
     files: media.files,
     images: media.images,
     flags: createFlags(phone.flagItems),
-    database: { open: async (name) => lifetime.guardAdapter(await sqlite.openDatabase(name)) },
+    database: {
+      open: async (name) => lifetime.guardAdapter('database', await sqlite.openDatabase(name)),
+    },
   };
 
   function terminate() {
@@ -51,7 +53,7 @@ function startProcess(phone) {
     ...Object.fromEntries(
       Object.entries(adapters).map(([name, adapter]) => [
         name,
-        lifetime.guardAdapter(adapter, SYNCHRONOUS_METHOD_NAMES),
+        lifetime.guardAdapter(name, adapter, SYNCHRONOUS_METHOD_NAMES),
       ]),
     ),
     clock: time.clock,
@@ -63,6 +65,8 @@ function startProcess(phone) {
       ...media.controls,
       ...transport.controls,
       ...views?.controls,
+      /** `listener(adapterName)` runs before each asynchronous call, such as one SQL statement. */
+      setCallListener: lifetime.setCallListener,
       /** Ends the process: sockets close, and no call on this device resolves any more. */
       terminate,
       /** Ends the process and returns a new device with the same storage, clock and settings. */

@@ -11,6 +11,14 @@ export function linkMedia(transaction, attempts, mediaList) {
   return insertRows(transaction, 'attemptMedia', links);
 }
 
+/**
+ * expo-file-system cannot flush a file, so a power loss just after Save can leave it empty. This
+ * copy is as durable as the attempt, and is deleted with the queue item of the upload.
+ */
+export function insertSignatureCopy(transaction, mediaId, pngBase64) {
+  return insertRows(transaction, 'signatureCopies', [{ mediaId, pngBase64 }]);
+}
+
 export function listTaskMedia(connection, taskId) {
   return connection.select(
     `SELECT media.id, attemptId, media.kind, path, bytes,

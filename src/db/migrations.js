@@ -102,6 +102,11 @@ const MIGRATIONS = [
   );
   CREATE INDEX queueItemTasksByTask ON queueItemTasks (taskId);
 
+  CREATE TABLE signatureCopies (
+    mediaId TEXT PRIMARY KEY REFERENCES queueItems (id) ON DELETE CASCADE,
+    pngBase64 TEXT NOT NULL
+  );
+
   CREATE TABLE pings (
     id TEXT PRIMARY KEY,
     payload TEXT NOT NULL,

@@ -51,10 +51,12 @@ export async function listDueRecords(connection, times, limit) {
   return rows.map(parsePayload);
 }
 
-/** Returns the first due upload, with the id of an acknowledged attempt that references it. */
+/** Returns the first due upload, with an acknowledged attempt's id and any signature copy. */
 export async function getDueUpload(connection, times) {
   const [row] = await connection.select(
-    `SELECT item.*, attemptId FROM queueItems AS item
+    `SELECT item.*, attemptId,
+       (SELECT pngBase64 FROM signatureCopies WHERE mediaId = item.id) AS pngBase64
+     FROM queueItems AS item
      JOIN attemptMedia ON mediaId = item.id
      JOIN attempts ON attempts.id = attemptId AND syncState = 'SYNCED'
      WHERE ${IS_DUE} ORDER BY item.sequence LIMIT 1`,

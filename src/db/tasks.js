@@ -50,11 +50,11 @@ export function listTaskStates(connection) {
   );
 }
 
-/** Returns whether the agent has already finished one of `taskIds` on its current sheet. */
+/** Returns whether the agent's own attempt has finished one of `taskIds`. Another agent's is no bar. */
 export async function hasFinishedTask(connection, taskIds) {
   const rows = await connection.select(
-    `SELECT 1 FROM tasks JOIN attempts ON taskId = tasks.id AND attempts.runSheetId = tasks.runSheetId
-     WHERE tasks.id IN ${JSON_VALUES} AND status IN ('DONE', 'FAILED') LIMIT 1`,
+    `SELECT 1 FROM tasks WHERE id IN ${JSON_VALUES} AND status IN ('DONE', 'FAILED')
+       AND (SELECT isOwn FROM attempts WHERE taskId = tasks.id ORDER BY rowid DESC LIMIT 1)`,
     [JSON.stringify(taskIds)],
   );
   return rows.length > 0;

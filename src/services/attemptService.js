@@ -11,7 +11,7 @@ import {
 } from '../constants/enums';
 import { insertAttempts } from '../db/attempts';
 import { deleteDraftsOfTasks } from '../db/drafts';
-import { linkMedia } from '../db/media';
+import { insertSignatureCopy, linkMedia } from '../db/media';
 import { enqueueItems } from '../db/queueItems';
 import { finishTasks, hasFinishedTask, listTasksByIds } from '../db/tasks';
 import { isSigned, validateCompletion, validateFailure } from '../domain/attemptValidation';
@@ -82,6 +82,9 @@ export function createAttemptService(context, sync) {
       await linkMedia(transaction, attempts, mediaList);
       await finishTasks(transaction, draft.taskIds, outcome);
       await enqueueItems(transaction, queueItems, { actionId, now });
+      for (const { id, pngBase64 } of mediaList) {
+        if (pngBase64) await insertSignatureCopy(transaction, id, pngBase64);
+      }
       await deleteDraftsOfTasks(transaction, draft.taskIds);
     });
     await removeUnusedDraftMedia(context, draft);
@@ -91,11 +94,13 @@ export function createAttemptService(context, sync) {
 
   async function storeSignature(draft, signature) {
     if (!isSigned(signature)) return null;
-    return storeMediaFile(context, {
+    const { pngBase64 } = signature;
+    const media = await storeMediaFile(context, {
       draft,
       kind: MediaKind.SIGNATURE,
-      writeFile: (path) => device.files.writeBase64(path, signature.pngBase64),
+      writeFile: (path) => device.files.writeBase64(path, pngBase64),
     });
+    return { ...media, pngBase64 };
   }
 
   async function saveCompletion(completion) {

@@ -107,6 +107,21 @@ test('saves proof on a task that was withdrawn while its form was open', async (
   ]);
 });
 
+test('saves a second try that another agent finished while its form was open', async () => {
+  const environment = await createSignedInEnvironment({ tasks: [{}] });
+  const { agent, server, tasks } = environment;
+  await environment.recordFailure(tasks[0]);
+  const [failure] = environment.listServerRecords('attempts');
+  const otherDelivery = { id: 'other-attempt', agentId: 'other-agent', runSheetId: 'other-sheet' };
+  server.state.attempts.set(otherDelivery.id, { ...failure, ...otherDelivery, outcome: 'DONE' });
+  server.state.tasks.get(tasks[0].id).status = 'DONE';
+  await agent.sync.syncNow();
+
+  await environment.deliver(tasks[0]);
+
+  expect(environment.listServerRecords('attempts').at(-1).reviewReasons).toEqual(['CONFLICT']);
+});
+
 describe('with a full disk', () => {
   test('reports a storage error', async () => {
     const environment = await createSignedInEnvironment({ tasks: [{}] });

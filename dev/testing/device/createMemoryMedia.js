@@ -2,11 +2,8 @@ import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 
 import { assertFreeSpace, createFilesStandIn } from '../../standIns/createFilesStandIn.js';
+import { ONE_PIXEL_JPEG } from '../captureValues.js';
 
-const ONE_PIXEL_JPEG = Buffer.from(
-  '/9j/4AAQSkZJRgABAQEASABIAAD/2wBDAP//////////////////////////////////////////////////////////////////////////////////////wgALCAABAAEBAREA/8QAFBABAAAAAAAAAAAAAAAAAAAAAP/aAAgBAQABPxD/2Q==',
-  'base64',
-);
 const CAMERA_IMAGE = { width: 3000, height: 4000, bytesPerPixel: 0.5 };
 
 function assertCropInside({ originX, originY, width, height }, bitmap) {
@@ -46,7 +43,7 @@ export function createMemoryMedia({ store, documents, temporaryImages }) {
     const bytes = Math.round(image.width * image.height * image.bytesPerPixel * quality ** 2);
     const uri = `file:///cache/${randomUUID()}.jpg`;
     const content = Buffer.concat([ONE_PIXEL_JPEG], Math.max(bytes, ONE_PIXEL_JPEG.length));
-    temporaryImages.set(uri, { ...image, content });
+    temporaryImages.set(uri, { content, ...image });
     return uri;
   }
 
@@ -75,14 +72,19 @@ export function createMemoryMedia({ store, documents, temporaryImages }) {
       if (!(quality >= 0 && quality <= 1)) throw new Error(`quality=${quality} is outside 0 to 1`);
       const source = getImage(uri);
       const size = getOutputSize(source, transforms);
-      return { uri: createImage({ ...source, ...size }, quality), ...size };
+      return {
+        uri: createImage({ ...size, bytesPerPixel: source.bytesPerPixel }, quality),
+        ...size,
+      };
     },
   };
 
   const controls = {
-    /** Returns the URI of a new temporary image: `{width, height, bytesPerPixel}`, all optional. */
+    /** Returns the URI of a new temporary image: `{width, height, bytesPerPixel, content}`, all optional. */
     createImage,
     readFile: (path) => documents.get(path),
+    /** Empties a file, as a power loss does before the system has flushed it. */
+    truncateFile: (path) => void documents.set(path, Buffer.alloc(0)),
     listFiles: () => [...documents.keys()],
     listTemporaryFiles: () => [...temporaryImages.keys()],
   };

@@ -1,7 +1,8 @@
 import { Buffer } from 'node:buffer';
 import { randomBytes } from 'node:crypto';
 
-import { act, useEffect, useImperativeHandle } from 'react';
+import { act } from '@testing-library/react-native';
+import { useEffect, useImperativeHandle } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { createCameraSession } from '../../standIns/createCameraSession';

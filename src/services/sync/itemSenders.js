@@ -43,7 +43,8 @@ const runSheetSender = {
 };
 
 const mediaSender = {
-  async send({ api, device }, { id, attemptId, payload: { kind, path } }, signal) {
+  async send({ api, device }, { id, attemptId, pngBase64, payload: { kind, path } }, signal) {
+    if (pngBase64) await device.files.writeBase64(path, pngBase64);
     // Android would report a missing file as a network error, to be retried forever.
     if (!(await device.files.exists(path))) throw new ApiError(ErrorKind.FILE_MISSING);
 

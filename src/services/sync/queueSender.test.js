@@ -1,4 +1,4 @@
-import { createSignedInEnvironment } from '../../../dev/testing/agentActions';
+import { buildSignature, createSignedInEnvironment } from '../../../dev/testing/agentActions';
 import { HOUR_MS, SECOND_MS } from '../../constants/durations';
 
 const COD_TASK = { paymentMode: 'COD', codAmount: '500.00' };
@@ -132,8 +132,21 @@ test('resends rejected items on Retry all', async () => {
   expect(environment.listServerRecords('media')).toHaveLength(1);
 });
 
-test('rejects an upload whose file is missing', async () => {
+test('uploads a signature whose file a power loss has emptied', async () => {
   const environment = await deliverWithFault({ path: '/media', status: 500 });
+  const { controls } = environment.device;
+  controls.truncateFile(controls.listFiles()[0]);
+
+  await environment.agent.sync.syncNow();
+
+  const [{ content }] = environment.listServerRecords('media');
+  expect(content.toString('base64')).toBe(buildSignature().pngBase64);
+});
+
+test('rejects a photo whose file is missing', async () => {
+  const environment = await createSignedInEnvironment({ tasks: [{}] });
+  environment.server.failNext({ path: '/media', status: 500 });
+  await environment.recordFailure(environment.tasks[0]);
   await environment.device.files.remove(environment.device.controls.listFiles()[0]);
 
   await environment.agent.sync.syncNow();
