@@ -52,7 +52,10 @@ async function requestClose() {
 }
 
 function focusFirstInput() {
-  form.value.$el.querySelector('input:enabled')?.focus();
+  const formElement = form.value?.$el;
+  // The user may have reached a field before the opening transition ended.
+  if (formElement?.contains(document.activeElement)) return;
+  formElement?.querySelector('input:enabled').focus();
 }
 </script>
 

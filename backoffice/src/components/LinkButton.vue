@@ -4,5 +4,7 @@ import { RouterLink } from 'vue-router';
 </script>
 
 <template>
-  <ElButton :tag="RouterLink" role="link"><slot /></ElButton>
+  <ElButton :tag="RouterLink" role="link" aria-current-value="false">
+    <template v-if="$slots.default" #default><slot /></template>
+  </ElButton>
 </template>

@@ -1,5 +1,13 @@
 <script setup>
-import { Box, Flag, MapLocation, Odometer, Tickets, Upload, User } from '@element-plus/icons-vue';
+import {
+  Box,
+  Finished,
+  MapLocation,
+  Odometer,
+  Tickets,
+  Upload,
+  User,
+} from '@element-plus/icons-vue';
 import { ElIcon } from 'element-plus';
 import { useRoute } from 'vue-router';
 
@@ -12,7 +20,7 @@ const SECTIONS = [
   { path: '/map', label: 'Map', icon: MapLocation },
   { path: '/shipments', label: 'Shipments', icon: Box },
   { path: '/import', label: 'Import', icon: Upload },
-  { path: '/review', label: 'Review', icon: Flag },
+  { path: '/review', label: 'Review', icon: Finished },
   { path: '/run-sheets', label: 'Run sheets', icon: Tickets },
   { path: '/agents', label: 'Agents', icon: User },
 ];

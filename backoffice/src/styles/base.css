@@ -12,6 +12,12 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 
+button,
+input,
+textarea {
+  font-family: inherit;
+}
+
 h1,
 h2,
 h3,
@@ -85,6 +91,7 @@ a.card:hover {
   gap: 8px;
 }
 
+.row > .push-right,
 .push-right {
   margin-left: auto;
 }

@@ -65,6 +65,13 @@
   height: 46px;
 }
 
+.el-checkbox {
+  --el-checkbox-input-width: 16px;
+  --el-checkbox-input-height: 16px;
+  --el-checkbox-border-radius: 4px;
+  --el-checkbox-input-border: 1px solid var(--text-variant);
+}
+
 .el-select__wrapper {
   min-height: var(--el-component-size);
 }
@@ -86,6 +93,9 @@
 
 .el-table {
   --el-table-header-bg-color: var(--surface-variant);
+}
+
+.el-table .is-right {
   font-variant-numeric: tabular-nums;
 }
 
@@ -107,7 +117,7 @@
 
 .el-dialog,
 .el-message-box {
-  max-width: calc(100vw - 32px);
+  max-width: min(var(--el-messagebox-width, 100vw), 100vw - 32px);
   padding: 24px;
   border-radius: 24px;
 }

@@ -65,7 +65,7 @@ const agents = useAgentStatuses(() => ({ ...filters, ...pageParams.value }));
           <span v-if="row.lastSyncAt">{{ formatAge(row.lastSyncAt) }}</span>
           <span v-else class="muted">Never</span>
         </ElTableColumn>
-        <ElTableColumn v-slot="{ row }" label="Map" width="72">
+        <ElTableColumn v-slot="{ row }" label="Map" width="76">
           <LinkButton
             :to="{ path: '/map', query: { agentId: row.id } }"
             :icon="MapLocation"

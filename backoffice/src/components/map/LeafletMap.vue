@@ -73,7 +73,7 @@ useResizeObserver(container, () => map.value.invalidateSize());
 .map {
   z-index: 0;
   height: 100%;
-  background: var(--surface-variant);
+  background: var(--surface);
   font: inherit;
 }
 

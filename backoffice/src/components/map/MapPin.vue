@@ -50,7 +50,9 @@ defineProps({
 }
 
 [data-kind='STALE_AGENT'] {
-  border-style: dashed;
+  border: 3px solid var(--pin-stale);
+  background: var(--paper);
+  color: var(--ink);
 }
 
 .pin:empty {

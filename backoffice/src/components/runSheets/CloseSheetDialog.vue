@@ -88,7 +88,7 @@ ul {
   display: flex;
   flex-wrap: wrap;
   column-gap: 14px;
-  max-height: 70px;
+  max-height: 110px;
   overflow-y: auto;
   font-variant-numeric: tabular-nums;
 }

@@ -30,15 +30,15 @@ const { formatDate, formatMoney } = useFormatter();
         :detail="SHEET_SOURCE_LABELS[row.source]"
       />
     </ElTableColumn>
-    <ElTableColumn v-slot="{ row }" label="Progress" min-width="250">
+    <ElTableColumn v-slot="{ row }" label="Progress" min-width="240">
       <ProgressBar :counters="row.counters" />
     </ElTableColumn>
-    <ElTableColumn v-slot="{ row }" label="Expected cash" min-width="140" align="right">
-      <TwoLineCell :detail="Number(row.closing?.cashChange) ? 'Changed since' : ''">
+    <ElTableColumn v-slot="{ row }" label="Expected cash" min-width="165" align="right">
+      <TwoLineCell :detail="Number(row.closing?.cashChange) ? 'Changed after closing' : ''">
         <strong>{{ formatMoney(row.expectedCash) }}</strong>
       </TwoLineCell>
     </ElTableColumn>
-    <ElTableColumn v-slot="{ row }" label="Count" min-width="160">
+    <ElTableColumn v-slot="{ row }" label="Cash count" min-width="145">
       <CashDifference v-if="row.closing" :amount="Number(row.closing.cashDifference)" />
       <span v-else class="muted">Not counted</span>
     </ElTableColumn>
