@@ -76,3 +76,9 @@ Index(
     Attempt.received_at,
     postgresql_where=IS_AWAITING_REVIEW,
 )
+Index(
+    "ix_attempts_reviewed",
+    Attempt.hub_id,
+    Attempt.reviewed_at,
+    postgresql_where=Attempt.reviewed_at.is_not(None),
+)

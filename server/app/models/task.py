@@ -1,7 +1,7 @@
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, func
+from sqlalchemy import CheckConstraint, Computed, Index, UniqueConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.models.base import Base, CreationTime, HubId, RunSheetId, UserId
@@ -37,6 +37,14 @@ class Task(Base):
     cod_amount: Mapped[Decimal] = mapped_column(default=Decimal(0))
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.PENDING)
     attempt_count: Mapped[int] = mapped_column(default=0)
+    # Stored, because lower-casing every row dominates a search. A trigram index would instead
+    # slow each attempt, whose status change rewrites all of the task's index entries.
+    search_text: Mapped[str] = mapped_column(
+        Computed(
+            "lower(awb || ' ' || consignee_name || ' ' || phone || ' ' || address)", persisted=True
+        ),
+        deferred=True,
+    )
     # The supervisor; null when the task came from an unknown AWB on a self-DRS.
     created_by_id: Mapped[UserId | None]
     created_at: Mapped[CreationTime]

@@ -175,6 +175,15 @@ def upgrade() -> None:
         sa.Column("cod_amount", MONEY, nullable=False),
         sa.Column("status", TASK_STATUS, nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(awb || ' ' || consignee_name || ' ' || phone || ' ' || address)",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("created_by_id", sa.Uuid(), sa.ForeignKey("users.id")),
         sa.Column("created_at", TIMESTAMP, server_default=NOW, nullable=False),
         sa.Column("updated_at", TIMESTAMP, server_default=NOW, nullable=False),
@@ -234,6 +243,12 @@ def upgrade() -> None:
         postgresql_where=sa.text("cardinality(review_reasons) > 0 AND reviewed_at IS NULL"),
     )
     op.create_index(None, "attempts", ["hub_id", "received_at"])
+    op.create_index(
+        "ix_attempts_reviewed",
+        "attempts",
+        ["hub_id", "reviewed_at"],
+        postgresql_where=sa.text("reviewed_at IS NOT NULL"),
+    )
     op.create_index(None, "attempts", ["run_sheet_id"])
     op.create_index(None, "attempts", ["task_id"])
     op.create_table(

@@ -1,10 +1,10 @@
 """Building blocks of the hub-scoped queries."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, or_, select
+from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -43,7 +43,3 @@ async def fetch_page(
 def match_filters(*filters: tuple[InstrumentedAttribute[Any], Any]) -> list[ColumnElement[bool]]:
     """Returns `column = value` for each `(column, value)` whose value is not None."""
     return [column == value for column, value in filters if value is not None]
-
-
-def match_text(columns: Iterable[InstrumentedAttribute[Any]], text: str) -> ColumnElement[bool]:
-    return or_(*(column.icontains(text, autoescape=True) for column in columns))

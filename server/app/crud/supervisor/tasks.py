@@ -3,12 +3,12 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, and_, func, literal, select
+from sqlalchemy import ColumnElement, Select, and_, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.crud.expressions import match_any
-from app.crud.supervisor.queries import match_filters, match_text
+from app.crud.supervisor.queries import match_filters
 from app.models import AuditEvent, RunSheet, SheetMembership, Task
 from app.models.enums import PaymentMode, TaskStatus
 from app.schemas.supervisor.audit import AuditAction
@@ -16,13 +16,12 @@ from app.schemas.supervisor.task_inputs import TaskInput
 from app.schemas.supervisor.tasks import TaskQuery
 
 IS_UNASSIGNED = and_(Task.run_sheet_id.is_(None), Task.status != TaskStatus.DONE)
-SEARCHED_COLUMNS = (Task.awb, Task.consignee_name, Task.phone, Task.address)
 
 
 def select_tasks(hub_id: str, query: TaskQuery) -> Select[Task]:
     criteria = match_filters((Task.awb, query.awb), (Task.type, query.type))
     if query.search:
-        criteria.append(match_text(SEARCHED_COLUMNS, query.search))
+        criteria.append(match_search(query.search))
     if query.status:
         criteria.append(Task.status.in_(query.status))
     if query.unassigned is not None:
@@ -36,6 +35,12 @@ def select_tasks(hub_id: str, query: TaskQuery) -> Select[Task]:
         .where(Task.hub_id == hub_id, *criteria)
         .order_by(Task.created_at.desc(), Task.awb, Task.type)
     )
+
+
+def match_search(text: str) -> ColumnElement[bool]:
+    # Labels print an AWB in groups, and people type it that way.
+    is_awb = Task.awb == "".join(text.split()).upper()
+    return is_awb | (func.strpos(Task.search_text, func.lower(text)) > 0)
 
 
 async def insert_missing_tasks(

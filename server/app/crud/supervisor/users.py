@@ -5,7 +5,7 @@ from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.crud.expressions import match_any
-from app.crud.supervisor.queries import match_filters, match_text
+from app.crud.supervisor.queries import match_filters
 from app.models import RunSheet, User
 from app.models.enums import RunSheetStatus
 from app.schemas.supervisor.users import UserQuery, UserReference
@@ -14,7 +14,8 @@ from app.schemas.supervisor.users import UserQuery, UserReference
 def select_users(hub_id: str, query: UserQuery) -> Select[User]:
     criteria = match_filters((User.role, query.role), (User.active, query.active))
     if query.search:
-        criteria.append(match_text([User.employee_id, User.name, User.email], query.search))
+        search_text = func.concat_ws(" ", User.employee_id, User.name, User.email)
+        criteria.append(search_text.icontains(query.search, autoescape=True))
     return select(User).where(User.hub_id == hub_id, *criteria).order_by(User.name, User.id)
 
 

@@ -21,6 +21,7 @@ def create_tasks(factory, hub, agent, other_sheet):
     [
         ({"awb": " awb 4"}, ["AWB4"]),
         ({"search": "wb4"}, ["AWB4", "AWB44"]),
+        ({"search": "awb 44"}, ["AWB44"]),
         ({"search": "SHETTY"}, ["AWB1"]),
         ({"search": "8012"}, ["AWB2"]),
         ({"search": "%"}, ["AWB4"]),
@@ -38,6 +39,14 @@ def test_filters_tasks(api, query, expected_awbs):
 
 def test_filters_by_agent(api, other_agent):
     assert api.list_values("/tasks", "awb", agentId=other_agent.id) == ["AWB3"]
+
+
+def test_search_follows_an_edit(api):
+    [task_id] = api.list_values("/tasks", "id", awb="AWB1")
+
+    api.patch(f"/tasks/{task_id}", consigneeName="Fatima Khan")
+
+    assert api.list_values("/tasks", "awb", search="khan") == ["AWB1"]
 
 
 def test_names_the_agent_and_the_sheet_date(api):
