@@ -22,7 +22,7 @@ import { useDaySummaryStyles } from '../styles/daySummaryStyles';
 import { formatCount, joinParts } from '../utils/text';
 
 function CashEntryCard({ attempt }) {
-  const { formatMoney, formatTime } = useFormatters();
+  const { formatMoney, formatRecentTime } = useFormatters();
 
   return (
     <ItemCard
@@ -30,7 +30,7 @@ function CashEntryCard({ attempt }) {
       icon="cash-outline"
       tone="warning"
       title={attempt.awb}
-      subtitle={joinParts(attempt.consigneeName, formatTime(attempt.capturedAt))}
+      subtitle={joinParts(attempt.consigneeName, formatRecentTime(attempt.capturedAt))}
       trailing={<AppText variant="title">{formatMoney(attempt.codCollectedMinor)}</AppText>}
     />
   );

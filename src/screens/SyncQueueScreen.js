@@ -109,14 +109,14 @@ function QueueContent({ queue, notice }) {
 }
 
 export function SyncQueueScreen() {
-  const { formatTime } = useFormatters();
+  const { formatRecentTime } = useFormatters();
   const queueQuery = useSyncQueue();
   const status = useSyncStatus();
   const subtitle = joinParts(
     status.pendingCount + status.rejectedCount === 0 && 'Nothing pending',
     status.pendingCount > 0 && `${status.pendingCount} pending`,
     status.rejectedCount > 0 && `${status.rejectedCount} not sent`,
-    status.lastSyncedAt && `last synced ${formatTime(status.lastSyncedAt)}`,
+    status.lastSyncedAt && `last synced ${formatRecentTime(status.lastSyncedAt)}`,
   );
 
   if (!queueQuery.data) {

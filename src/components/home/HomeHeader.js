@@ -16,9 +16,9 @@ import { StatusPill, SyncBadge } from './SyncBadge';
 const COUNTER_LABELS = { assigned: 'Assigned', done: 'Done', failed: 'Failed', pending: 'Pending' };
 
 function TrackingPills() {
-  const { formatTime } = useFormatters();
+  const { formatRecentTime } = useFormatters();
   const { lastPingAt, batteryPct, charging } = useTrackingStatus();
-  const pingTime = lastPingAt ? formatTime(lastPingAt) : null;
+  const pingTime = lastPingAt ? formatRecentTime(lastPingAt) : null;
 
   return (
     <>

@@ -12,13 +12,13 @@ import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 import { ItemCard } from '../ItemCard';
 
-function describeItem(item, formatTime) {
+function describeItem(item, formatRecentTime) {
   if (item.kind === QueueItemKind.MEDIA) {
     const { icon, label } = MEDIA_PRESENTATION[item.mediaKind];
     const detail = `${Math.ceil(item.bytes / 1024)} KB`;
     return { icon, tone: 'info', title: `${label} ${item.awb}`, detail };
   }
-  const detail = formatTime(item.createdAt);
+  const detail = formatRecentTime(item.createdAt);
   if (item.kind === QueueItemKind.RUN_SHEET) {
     const title = `Self-DRS of ${formatCount(item.taskCount, 'shipment')}`;
     return { icon: 'list', tone: 'tertiary', title, detail };
@@ -39,9 +39,9 @@ function getStateChip(item, uploadingMediaId) {
 }
 
 export function QueueItemCard({ item }) {
-  const { formatTime } = useFormatters();
+  const { formatRecentTime } = useFormatters();
   const { isOnline, uploadingMediaId } = useSyncStatus();
-  const { detail, ...cardProps } = describeItem(item, formatTime);
+  const { detail, ...cardProps } = describeItem(item, formatRecentTime);
   const isRetryScheduled = isOnline && !item.isRejected && item.nextAttemptAt > 0;
 
   return (
@@ -54,7 +54,7 @@ export function QueueItemCard({ item }) {
       {item.lastError && (
         <AppText variant="caption" color="error">
           {getErrorKindMessage(item.lastError)}
-          {isRetryScheduled && ` Next try at ${formatTime(item.nextAttemptAt)}.`}
+          {isRetryScheduled && ` Next try at ${formatRecentTime(item.nextAttemptAt)}.`}
         </AppText>
       )}
     </ItemCard>
