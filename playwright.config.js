@@ -24,6 +24,7 @@ export default defineConfig({
   projects: [
     { name: 'contract-fake', testDir: 'e2e/contract', use: { serverKind: 'fake' } },
     { name: 'contract-real', testDir: 'e2e/contract' },
+    { name: 'simulation', testDir: 'dev/simulation' },
     { name: 'export-preview', testMatch: 'support/exportPreview.setup.js' },
     { name: 'build-backoffice', testMatch: 'support/buildBackoffice.setup.js' },
     { name: 'app', testDir: 'e2e/app', dependencies: ['export-preview'] },
