@@ -31,7 +31,7 @@ async def import_manifest(
         locale = Locale.parse(hub.locale, sep="-")
         table = read_table(request.content, locale, request.column_mapping)
         mapping = resolve_mapping(table.headers, request.column_mapping)
-        if problems := list_mapping_problems(table, mapping):
+        if problems := list_mapping_problems(table, mapping, request.column_mapping):
             plan = ImportPlan(problems=problems)
             return build_report(table, mapping, plan, options.dry_run, is_written=False)
 

@@ -12,7 +12,7 @@ from app.api.downloads import (
 )
 from app.api.error_handlers import describe_problems
 from app.core.errors import InvalidRequestError
-from app.core.processes import run_service_in_process
+from app.core.processes import preload_service, run_service_in_process
 from app.schemas.imports import ColumnMapping, ImportQuery, ImportResponse, TemplateFormat
 from app.services import imports
 from app.services.manifest.limits import MAX_FILE_BYTES, check_file_size
@@ -22,7 +22,12 @@ from app.services.manifest.template import build_csv_template, build_xlsx_templa
 MAX_BODY_BYTES = MAX_FILE_BYTES + 64 * 1024
 MAPPING_DESCRIPTION = 'A JSON object of field to header or null, such as `{"awb": "Ref"}`.'
 
-router = APIRouter(prefix="/imports", tags=["Imports"], route_class=UploadRoute)
+router = APIRouter(
+    prefix="/imports",
+    tags=["Imports"],
+    route_class=UploadRoute,
+    lifespan=lambda app: preload_service(imports.import_manifest),
+)
 mapping_adapter = TypeAdapter(ColumnMapping)
 
 

@@ -8,14 +8,13 @@ import phonenumbers
 from app.models.enums import PaymentMode, TaskType
 from app.services.manifest.errors import InvalidCellError
 from app.services.manifest.fields import normalize_header
+from app.services.manifest.numbers import reject_scientific_notation
 from app.services.manifest.table import NumberCell, collapse_spaces
 
 PLACEHOLDERS = {"-", "--", "–", "—", "n/a", "na", "null", "none"}
 SPREADSHEET_ERROR_PATTERN = re.compile(r"#(?:N/A|NAME\?|(?:DIV/0|NULL|NUM|REF|VALUE|SPILL)!|#+)")
 # `="0012"` and `'0012` are the two ways to make a spreadsheet keep a number as text.
 TEXT_MARKER_PATTERN = re.compile(r"""="(.*)"|'(.*)""")
-# "12E45678" is left alone: it is a plausible AWB, and no spreadsheet writes a number so.
-SCIENTIFIC_PATTERN = re.compile(r"\d(?:[.,]\d+E\+?|E\+)\d+", re.IGNORECASE)
 FORMATTED_NUMBER_PATTERN = re.compile(r"\d+[.,]0+|\d{1,3}(?:,\d{2,3})*,\d{3}(?:\.0+)?")
 
 TASK_TYPES = {
@@ -55,11 +54,7 @@ def check_spreadsheet_error(text: str) -> None:
 
 
 def parse_identifier(text: str) -> str:
-    if SCIENTIFIC_PATTERN.fullmatch(text):
-        raise InvalidCellError(
-            "A spreadsheet turned this into scientific notation, and digits were lost. "
-            "Format the column as Text and enter the value again."
-        )
+    reject_scientific_notation(text)
     if FORMATTED_NUMBER_PATTERN.fullmatch(text):
         raise InvalidCellError(
             "A spreadsheet formatted this as a quantity, and leading zeros may be lost. "

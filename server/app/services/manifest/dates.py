@@ -12,8 +12,8 @@ TIME_SUFFIX_PATTERN = re.compile(r"[T ]\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[AP]
 WEEKDAY_PREFIX_PATTERN = re.compile(r"^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*", re.I)
 ORDINAL_SUFFIX_PATTERN = re.compile(r"(?<=\d)(?:st|nd|rd|th)\b", re.I)
 
-DAY_FIRST_FORMATS = ("%d %m %Y", "%d %m %y")
-MONTH_FIRST_FORMATS = ("%m %d %Y", "%m %d %y")
+# Day first, month first, and a two-digit year first.
+DATE_ORDERS = (("%d %m %Y", "%d %m %y"), ("%m %d %Y", "%m %d %y"), ("%y %m %d",))
 UNAMBIGUOUS_FORMATS = (
     "%Y %m %d",
     *(f"%d {month} {year}" for month in ("%b", "%B") for year in ("%Y", "%y")),
@@ -36,9 +36,7 @@ def find_date_formats(texts: Iterable[str]) -> tuple[str, ...] | None:
     """Returns the order of day and month that the unambiguous `texts` agree on, if there is one."""
     orders = set()
     for text in set(texts):
-        matches = [
-            item for item in (DAY_FIRST_FORMATS, MONTH_FIRST_FORMATS) if read_date(text, item)
-        ]
+        matches = [formats for formats in DATE_ORDERS if read_date(text, formats)]
         if len(matches) == 1:
             orders.update(matches)
     return orders.pop() if len(orders) == 1 else None
@@ -47,14 +45,14 @@ def find_date_formats(texts: Iterable[str]) -> tuple[str, ...] | None:
 def parse_date(text: str, file_formats: tuple[str, ...] | None) -> date:
     if value := read_date(text, (*UNAMBIGUOUS_FORMATS, *(file_formats or ()))):
         return value
-    readings = {read_date(text, DAY_FIRST_FORMATS), read_date(text, MONTH_FIRST_FORMATS)}
+    readings = {read_date(text, formats) for formats in DATE_ORDERS}
     values = sorted(filter(None, readings))
     if not values:
         raise InvalidCellError("This is not a date. Write it as year-month-day: 2027-03-25.")
     if len(values) > 1:
-        first, second = map(format_date, values)
+        readings_text = " or ".join(map(format_date, values))
         raise InvalidCellError(
-            f"This could mean {first} or {second}. Write the month's name, or save the file as "
+            f"This could mean {readings_text}. Write the month's name, or save the file as "
             ".xlsx, which keeps dates exact."
         )
     return values[0]

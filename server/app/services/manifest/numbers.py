@@ -16,7 +16,17 @@ NUMBER_PATTERNS = {
     for decimal_separator, group in {".": "[, '’]", ",": "[. '’]"}.items()
 }
 GROUP_SEPARATOR_PATTERN = re.compile("[., '’]")
+# "12E45678" is left alone: it is a plausible AWB, and no spreadsheet writes a number so.
+SCIENTIFIC_PATTERN = re.compile(r"\d(?:[.,]\d+E[-+]?|E\+)\d+", re.IGNORECASE)
 MAX_NUMBER_LENGTH = 40
+
+
+def reject_scientific_notation(text: str) -> None:
+    if SCIENTIFIC_PATTERN.fullmatch(text):
+        raise InvalidCellError(
+            "A spreadsheet turned this into scientific notation, which drops digits. "
+            "Format the column as Text and enter the value again."
+        )
 
 
 def list_readings(text: str) -> dict[str, Decimal]:
@@ -43,6 +53,7 @@ def parse_number(text: str, decimal_separator: str | None) -> Decimal:
     readings = list_readings(text)
     values = set(readings.values())
     if not values:
+        reject_scientific_notation(text)
         raise InvalidCellError("This is not a number.")
     if len(values) == 1:
         return values.pop()

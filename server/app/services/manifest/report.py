@@ -27,7 +27,11 @@ NEW_TASK_DEFAULTS = {
 }
 
 
-def list_mapping_problems(table: Table, mapping: ColumnMapping) -> list[ImportProblem]:
+def list_mapping_problems(
+    table: Table, mapping: ColumnMapping, requested_mapping: ColumnMapping
+) -> list[ImportProblem]:
+    """A field needs a choice if it is required, or if several columns have its header."""
+    repeated_fields = table.repeated_fields - requested_mapping.keys()
     return [
         ImportProblem(
             row_number=table.header_row_number,
@@ -35,8 +39,8 @@ def list_mapping_problems(table: Table, mapping: ColumnMapping) -> list[ImportPr
             value=None,
             message=f"Choose the column that holds the field {FIELD_DEFINITIONS[field].label}.",
         )
-        for field in REQUIRED_FIELDS
-        if mapping[field] is None
+        for field, header in mapping.items()
+        if header is None and (field in REQUIRED_FIELDS or field in repeated_fields)
     ]
 
 
@@ -46,7 +50,7 @@ def build_report(
     counted_rows = plan.rows if is_dry_run or is_written else []
     action_counts = Counter(planned.action for planned in counted_rows)
     skipped_rows = [planned for planned in counted_rows if planned.action is ImportAction.SKIP]
-    invalid_numbers = {problem.row_number for problem in plan.problems} - {table.header_row_number}
+    problem_row_numbers = {problem.row_number for problem in plan.problems}
     return ImportResponse(
         is_written=is_written,
         row_count=len(table.rows),
@@ -54,13 +58,13 @@ def build_report(
         updated_count=action_counts[ImportAction.UPDATE],
         skipped_count=len(skipped_rows),
         assigned_count=sum(planned.sheet_date is not None for planned in counted_rows),
-        invalid_row_count=len(invalid_numbers),
+        invalid_row_count=len(problem_row_numbers - {table.header_row_number}),
         error_count=len(plan.problems),
         errors=plan.problems[:MAX_LISTED_ROW_COUNT],
         skipped_rows=list(map(describe_skipped_row, skipped_rows[:MAX_LISTED_ROW_COUNT])),
         headers=table.headers,
         column_mapping=mapping,
-        is_mapping_complete=all(mapping[field] for field in REQUIRED_FIELDS),
+        is_mapping_complete=table.header_row_number not in problem_row_numbers,
         fields=[
             ImportFieldResponse(
                 name=field,

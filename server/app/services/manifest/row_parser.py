@@ -67,6 +67,7 @@ class RowParser:
             ImportField.AWB: cells.parse_identifier,
             ImportField.TYPE: cells.parse_task_type,
             ImportField.PHONE: partial(cells.parse_phone, region=get_region(locale)),
+            ImportField.POSTAL_CODE: cells.parse_identifier,
             ImportField.LAT: parse_coordinate,
             ImportField.LNG: parse_coordinate,
             ImportField.PIECES: partial(self.parse_quantity, ImportField.PIECES),

@@ -38,17 +38,23 @@ class Header:
 class Table:
     header_row_number: int
     headers: list[str]
+    # The fields whose header stands over several columns.
+    repeated_fields: frozenset[ImportField]
     rows: list[Row]
 
 
 def build_header(row_number: int, cells: Sequence[str], mapped_headers: Collection[str]) -> Header:
     names = [collapse_spaces(cell) for cell in cells[:MAX_COLUMN_COUNT]]
-    fields = frozenset(match[0] for name in names if (match := match_header(name)))
+    fields = match_fields(names)
     match_count = len(fields) + sum(name in mapped_headers for name in names)
     filled_count = sum(map(bool, names))
     is_recognized = match_count >= MIN_HEADER_MATCH_COUNT and 4 * match_count >= filled_count
     score = (match_count if is_recognized else 0, sum(map(is_header_like, names)))
     return Header(row_number, names, fields, score)
+
+
+def match_fields(names: Iterable[str]) -> frozenset[ImportField]:
+    return frozenset(match[0] for name in names if (match := match_header(name)))
 
 
 def is_header_like(name: str) -> bool:
@@ -71,7 +77,8 @@ def build_table(header: Header, rows: Iterable[Sequence[str]]) -> Table:
         if "".join(cells).strip() and not is_header_repeat(header, cells):
             data_rows.append(Row(number, cells))
             check_row_count(len(data_rows))
-    return Table(header.row_number, name_columns(header.cells), data_rows)
+    repeated_fields = match_fields(name for name in header.cells if header.cells.count(name) > 1)
+    return Table(header.row_number, name_columns(header.cells), repeated_fields, data_rows)
 
 
 def is_header_repeat(header: Header, cells: Sequence[str]) -> bool:

@@ -52,6 +52,8 @@ def test_reads_a_value(preview_file, header, text, field, expected):
         ("Name", "x" * 101, "longer than 100"),
         ("Address", "", "Address is empty"),
         ("Phone", "9.19E+11", "scientific notation"),
+        ("Pincode", "560008.0", "formatted this as a quantity"),
+        ("COD", "1.25E+03", "scientific notation"),
         ("Type", "Exchange", "Delivery, Pickup or Reverse pickup"),
         ("COD", "1,250", "1250 or 1.25"),
         ("COD", "1.250", "1250 or 1.25"),
@@ -64,6 +66,7 @@ def test_reads_a_value(preview_file, header, text, field, expected):
         ("Lat", "12.97", "both latitude and longitude"),
         ("Lat", "120", "at most 90"),
         ("Date", "01/02/2099", "2 January 2099 or 1 February 2099"),
+        ("Date", "27/01/28", "28 January 2027 or 27 January 2028"),
         ("Date", "31/02/2099", "not a date"),
     ],
 )
