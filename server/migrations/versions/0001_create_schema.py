@@ -36,6 +36,11 @@ CLAIM_STATUS = sa.Enum(
     "LINKED", "UNKNOWN_AWB", "ALREADY_DONE", "ASSIGNED_ELSEWHERE", name="claimstatus"
 )
 MEDIA_KIND = sa.Enum("SIGNATURE", "POD", "FAIL_PHOTO", name="mediakind")
+STATEMENT_TIME = sa.text("statement_timestamp()")
+SEARCH_TEXT = "lower(awb || ' ' || consignee_name || ' ' || phone || ' ' || address)"
+IS_OPEN_ASSIGNED = sa.text("source = 'ASSIGNED' AND status = 'OPEN'")
+IS_UNREVIEWED = sa.text("cardinality(review_reasons) > 0 AND reviewed_at IS NULL")
+IS_CURRENT = sa.text("removed_at IS NULL")
 
 
 def upgrade() -> None:
@@ -82,10 +87,8 @@ def upgrade() -> None:
         sa.Column("created_at", TIMESTAMP, server_default=NOW, nullable=False),
     )
     op.create_index(None, "users", ["hub_id"])
-    op.create_index("uq_users_email", "users", [sa.literal_column("lower(email)")], unique=True)
-    op.create_index(
-        "uq_users_employee_id", "users", [sa.literal_column("lower(employee_id)")], unique=True
-    )
+    op.create_index("uq_users_email", "users", [sa.text("lower(email)")], unique=True)
+    op.create_index("uq_users_employee_id", "users", [sa.text("lower(employee_id)")], unique=True)
     op.create_table(
         "agent_positions",
         sa.Column("agent_id", sa.Uuid(), sa.ForeignKey("users.id"), primary_key=True),
@@ -155,7 +158,7 @@ def upgrade() -> None:
         "run_sheets",
         ["agent_id", "date"],
         unique=True,
-        postgresql_where=sa.text("source = 'ASSIGNED' AND status = 'OPEN'"),
+        postgresql_where=IS_OPEN_ASSIGNED,
     )
     op.create_table(
         "tasks",
@@ -176,13 +179,7 @@ def upgrade() -> None:
         sa.Column("status", TASK_STATUS, nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column(
-            "search_text",
-            sa.Text(),
-            sa.Computed(
-                "lower(awb || ' ' || consignee_name || ' ' || phone || ' ' || address)",
-                persisted=True,
-            ),
-            nullable=False,
+            "search_text", sa.Text(), sa.Computed(SEARCH_TEXT, persisted=True), nullable=False
         ),
         sa.Column("created_by_id", sa.Uuid(), sa.ForeignKey("users.id")),
         sa.Column("created_at", TIMESTAMP, server_default=NOW, nullable=False),
@@ -219,12 +216,7 @@ def upgrade() -> None:
         sa.Column("is_mock_location", sa.Boolean(), nullable=False),
         sa.Column("bulk_group_id", sa.Uuid()),
         sa.Column("captured_at", TIMESTAMP, nullable=False),
-        sa.Column(
-            "received_at",
-            TIMESTAMP,
-            server_default=sa.text("statement_timestamp()"),
-            nullable=False,
-        ),
+        sa.Column("received_at", TIMESTAMP, server_default=STATEMENT_TIME, nullable=False),
         sa.Column("response_task_status", TASK_STATUS, nullable=False),
         sa.Column("review_reasons", postgresql.ARRAY(REVIEW_REASON), nullable=False),
         sa.Column("is_applied", sa.Boolean(), nullable=False),
@@ -240,7 +232,7 @@ def upgrade() -> None:
         "ix_attempts_awaiting_review",
         "attempts",
         ["hub_id", "received_at"],
-        postgresql_where=sa.text("cardinality(review_reasons) > 0 AND reviewed_at IS NULL"),
+        postgresql_where=IS_UNREVIEWED,
     )
     op.create_index(None, "attempts", ["hub_id", "received_at"])
     op.create_index(
@@ -278,7 +270,7 @@ def upgrade() -> None:
         "sheet_memberships",
         ["task_id"],
         unique=True,
-        postgresql_where=sa.text("removed_at IS NULL"),
+        postgresql_where=IS_CURRENT,
     )
     op.create_table(
         "media",
