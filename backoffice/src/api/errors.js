@@ -54,6 +54,7 @@ const REWORDINGS = [
 export function getErrorMessage(error) {
   if (!(error instanceof ApiError)) return 'Something went wrong. Reload the page and try again.';
   if (error.status === undefined) return 'The server cannot be reached. Check your connection.';
+  if (error.code === 'MISSING_FONT') return error.detail;
   if (error.isTransient) return 'The server has a problem. Try again in a moment.';
   // The remaining codes, such as INVALID_MANIFEST, come with a `detail` that is worded for people.
   return MESSAGES_BY_CODE[error.code] ?? error.detail ?? 'The server refused this. Try again.';

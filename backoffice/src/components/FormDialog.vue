@@ -4,6 +4,7 @@ import { ElAlert, ElButton, ElDialog, ElForm } from 'element-plus';
 import { computed, provide, useTemplateRef } from 'vue';
 
 import { getErrorMessage, getFieldErrors } from '../api/errors';
+import { useFocusReturn } from '../composables/useFocusReturn';
 import { requestConfirmation } from '../utils/feedback';
 
 const props = defineProps({
@@ -31,6 +32,7 @@ const hasFieldError = computed(() =>
 );
 
 provide('fieldErrors', fieldErrors);
+useFocusReturn();
 
 function submitForm() {
   form.value.validate((isValid) => {

@@ -1,16 +1,25 @@
 <script setup>
 import { Warning } from '@element-plus/icons-vue';
+import { useQueryClient } from '@tanstack/vue-query';
 import { ElAlert, ElButton, ElSkeleton } from 'element-plus';
 
 import { getErrorMessage } from '../api/errors';
 import EmptyState from './EmptyState.vue';
 
-defineProps({
+const props = defineProps({
   /** A query of api/queries.js. */
   query: { type: Object, required: true },
   /** Draws the loading and error states on a card, for use outside one. */
   isFramed: Boolean,
 });
+
+const queryClient = useQueryClient();
+
+function retryQueries() {
+  // One outage fails every query of the page. Invalidation skips static queries, so refetch too.
+  queryClient.invalidateQueries();
+  props.query.refetch({ cancelRefetch: false });
+}
 </script>
 
 <template>
@@ -34,7 +43,7 @@ defineProps({
     title="This could not be loaded"
     :text="getErrorMessage(query.error)"
   >
-    <ElButton type="primary" @click="query.refetch()">Try again</ElButton>
+    <ElButton type="primary" @click="retryQueries">Try again</ElButton>
   </EmptyState>
   <div v-else class="padded" :class="{ card: isFramed }" role="status" aria-label="Loading">
     <ElSkeleton :rows="6" animated />

@@ -5,6 +5,7 @@ import { useRoute, useRouter } from 'vue-router';
 
 import { fetchProofOfDelivery } from '../../api/files';
 import { useTask } from '../../api/queries';
+import { useFocusReturn } from '../../composables/useFocusReturn';
 import { useFormatter } from '../../composables/useFormatter';
 import { TASK_STATUSES, TASK_TYPES } from '../../constants/presentation';
 import { joinParts } from '../../utils/text';
@@ -24,6 +25,8 @@ const { formatDate, formatParcel, formatPayment } = useFormatter();
 const query = useTask(() => props.taskId);
 const task = computed(() => query.data);
 const isEditing = ref(false);
+
+useFocusReturn();
 
 const facts = computed(() => {
   const { type, consigneeName, phone, address, agent, runSheetDate, isVerified } = task.value;
