@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -63,31 +63,28 @@ function ManualLayout({ scanner }) {
 }
 
 function TaskScanner({ navigation, tasks }) {
-  const [unknownAwb, setUnknownAwb] = useState(null);
-  // Frames keep arriving during the transition to the next screen.
-  const isLeavingRef = useRef(false);
+  const [scannedAwb, setScannedAwb] = useState(null);
+  // One AWB can have a delivery and a pickup; `tasks` lists the open ones first.
+  const findTask = (awb) => tasks.find((task) => task.awb === awb);
+  // Derived on each render, so that a task that arrives after the scan still opens.
+  const scannedTaskId = findTask(scannedAwb)?.id;
   const scanner = useAwbScanner({
     knownAwbs: tasks.map((task) => task.awb),
-    isPaused: unknownAwb !== null,
-    onAwb: openAwb,
+    isPaused: scannedAwb !== null,
+    onAwb: acceptAwb,
   });
-  const dismissUnknownAwb = () => setUnknownAwb(null);
+  const dismissAwb = () => setScannedAwb(null);
 
-  function replaceScreen(name, params) {
-    isLeavingRef.current = true;
-    setUnknownAwb(null);
-    navigation.replace(name, params);
-  }
+  useEffect(() => {
+    if (scannedTaskId) navigation.replace('TaskDetail', { taskId: scannedTaskId });
+  }, [navigation, scannedTaskId]);
 
-  function openAwb(awb) {
-    if (isLeavingRef.current) return;
-    // One AWB can have a delivery and a pickup; `tasks` lists the open ones first.
-    const task = tasks.find((candidate) => candidate.awb === awb);
+  function acceptAwb(awb) {
     Keyboard.dismiss();
     scanner.setNotice(null);
-    scanner.signalResult(task ? 'success' : 'warning');
-    if (task) replaceScreen('TaskDetail', { taskId: task.id });
-    else setUnknownAwb(awb);
+    scanner.signalResult(findTask(awb) ? 'success' : 'warning');
+    // A second frame can arrive before the render that pauses the scanner.
+    setScannedAwb((currentAwb) => currentAwb ?? awb);
   }
 
   return (
@@ -97,19 +94,19 @@ function TaskScanner({ navigation, tasks }) {
       ) : (
         <CameraLayout scanner={scanner} />
       )}
-      {unknownAwb && (
+      {scannedAwb && !scannedTaskId && (
         <Dialog
           icon="help"
           tone="tertiary"
           title="Not on your run sheet"
-          message={`${unknownAwb} is not one of your shipments today.`}
-          onDismiss={dismissUnknownAwb}
+          message={`${scannedAwb} is not one of your shipments today.`}
+          onDismiss={dismissAwb}
           actions={[
             {
               title: 'Add to self-DRS',
-              onPress: () => replaceScreen('SelfRunSheet', { awb: unknownAwb }),
+              onPress: () => navigation.replace('SelfRunSheet', { awb: scannedAwb }),
             },
-            { title: 'Dismiss', onPress: dismissUnknownAwb },
+            { title: 'Dismiss', onPress: dismissAwb },
           ]}
         />
       )}

@@ -90,6 +90,17 @@ test('an unknown AWB can be added to a self-DRS', async () => {
   expect(await screen.findByRole('button', { name: `Remove ${UNKNOWN_AWB}` })).toBeOnTheScreen();
 });
 
+test('an unknown AWB opens as soon as it is assigned', async () => {
+  const { device, server, agent } = await openScanner();
+  await scanLabel(device, UNKNOWN_AWB);
+  await screen.findByText('Not on your run sheet');
+
+  server.assignTasks({ employeeId: agent.user.employeeId, tasks: [{ awb: UNKNOWN_AWB }] });
+  await act(() => agent.sync.syncNow());
+
+  expect(await screen.findByRole('button', { name: 'Deliver' })).toBeOnTheScreen();
+});
+
 test('a dismissed AWB is not offered again while it stays in view', async () => {
   const { device } = await openScanner();
   await scanLabel(device, UNKNOWN_AWB);
