@@ -74,6 +74,14 @@ test('makes a failed shipment pending by reassigning it', async ({
   await expect(backoffice.getRow(task.awb)).toContainText(/Priya Sharma.*Pending/);
 });
 
+test('moves from a page that no longer exists to the last one', async ({ backoffice, hub }) => {
+  const [task] = await hub.createTasks([{}]);
+
+  await backoffice.open(`/shipments?search=${task.awb}&page=9`);
+
+  await expect(backoffice.getRow(task.awb)).toBeVisible();
+});
+
 test('unassigns a shipment', async ({ backoffice, hub, agent }) => {
   const [task] = await hub.assignTasks(agent, [{}]);
   await backoffice.open(`/shipments?search=${task.awb}`);

@@ -1,11 +1,12 @@
 <script setup>
 import { useMutation } from '@tanstack/vue-query';
-import { ElAlert, ElButton, ElDialog, ElForm } from 'element-plus';
+import { ElButton, ElDialog, ElForm } from 'element-plus';
 import { computed, provide, useTemplateRef } from 'vue';
 
 import { getErrorMessage, getFieldErrors } from '../api/errors';
 import { useFocusReturn } from '../composables/useFocusReturn';
 import { requestConfirmation } from '../utils/feedback';
+import NoticeBanner from './NoticeBanner.vue';
 
 const props = defineProps({
   title: { type: String, required: true },
@@ -85,13 +86,7 @@ function focusFirstInput() {
     >
       <slot />
       <div class="stack">
-        <ElAlert
-          v-if="error && !hasFieldError"
-          type="error"
-          :title="getErrorMessage(error)"
-          :closable="false"
-          show-icon
-        />
+        <NoticeBanner v-if="error && !hasFieldError" type="error" :title="getErrorMessage(error)" />
         <div class="row">
           <ElButton class="push-right" @click="requestClose">Cancel</ElButton>
           <ElButton type="primary" native-type="submit" :loading="isPending">

@@ -1,10 +1,11 @@
 <script setup>
 import { Warning } from '@element-plus/icons-vue';
 import { useQueryClient } from '@tanstack/vue-query';
-import { ElAlert, ElButton, ElSkeleton } from 'element-plus';
+import { ElButton, ElSkeleton } from 'element-plus';
 
 import { getErrorMessage } from '../api/errors';
 import EmptyState from './EmptyState.vue';
+import NoticeBanner from './NoticeBanner.vue';
 
 const props = defineProps({
   /** A query of api/queries.js. */
@@ -24,13 +25,11 @@ function retryQueries() {
 
 <template>
   <template v-if="query.data">
-    <ElAlert
+    <NoticeBanner
       v-if="query.error"
       class="screen-only"
       type="warning"
       :title="`This may be out of date. ${getErrorMessage(query.error)}`"
-      :closable="false"
-      show-icon
     />
     <slot :data="query.data" />
   </template>

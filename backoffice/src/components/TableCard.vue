@@ -57,6 +57,11 @@ header {
   background: var(--surface);
 }
 
+/* Keeps a focused control clear of both sticky bars. */
+.rows :deep(:is(a, button, input)) {
+  scroll-margin-top: calc(var(--top-bar-height) + 80px);
+}
+
 [aria-busy='true'] .rows {
   opacity: 0.6;
   transition: opacity 0.2s 0.2s;

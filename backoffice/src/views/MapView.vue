@@ -4,8 +4,8 @@ import { ElButton } from 'element-plus';
 import { computed } from 'vue';
 import { useRoute, useRouter } from 'vue-router';
 
-import { useAgentPings, useAgentStops, useAllAgentStatuses, useHubSettings } from '../api/queries';
 import { getErrorMessage } from '../api/errors';
+import { useAgentPings, useAgentStops, useAllAgentStatuses, useHubSettings } from '../api/queries';
 import DateInput from '../components/DateInput.vue';
 import AgentList from '../components/map/AgentList.vue';
 import LeafletMap from '../components/map/LeafletMap.vue';

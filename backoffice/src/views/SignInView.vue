@@ -1,13 +1,14 @@
 <script setup>
 import { Lock, User } from '@element-plus/icons-vue';
 import { useMutation } from '@tanstack/vue-query';
-import { ElAlert, ElButton, ElForm, ElInput } from 'element-plus';
+import { ElButton, ElForm, ElInput } from 'element-plus';
 import { computed, reactive, useTemplateRef } from 'vue';
 
 import { signIn } from '../api/commands';
 import { getErrorMessage } from '../api/errors';
 import logoUrl from '../assets/logo.svg';
 import FormField from '../components/FormField.vue';
+import NoticeBanner from '../components/NoticeBanner.vue';
 import { useSessionStore } from '../stores/session';
 
 const session = useSessionStore();
@@ -56,7 +57,7 @@ function submitForm() {
         <h1>Back office</h1>
         <p class="muted">Sign in with your supervisor account.</p>
       </header>
-      <ElAlert v-if="alert" v-bind="alert" :closable="false" show-icon />
+      <NoticeBanner v-if="alert" v-bind="alert" />
       <ElForm
         ref="form"
         :model="values"

@@ -1,7 +1,7 @@
 <script setup>
 import { Document } from '@element-plus/icons-vue';
 import { useMutation } from '@tanstack/vue-query';
-import { ElAlert, ElButton, ElCheckbox, ElProgress } from 'element-plus';
+import { ElButton, ElCheckbox, ElProgress } from 'element-plus';
 import { computed, ref } from 'vue';
 
 import { sendManifest } from '../../api/commands';
@@ -10,6 +10,7 @@ import { useManifestCheck } from '../../api/queries';
 import { useFormatter } from '../../composables/useFormatter';
 import DateInput from '../DateInput.vue';
 import IconBox from '../IconBox.vue';
+import NoticeBanner from '../NoticeBanner.vue';
 import QueryState from '../QueryState.vue';
 import ColumnMapping from './ColumnMapping.vue';
 import ImportCounts from './ImportCounts.vue';
@@ -85,13 +86,7 @@ const statusText = computed(() => {
       striped
       striped-flow
     />
-    <ElAlert
-      v-if="error"
-      type="error"
-      :title="getErrorMessage(error)"
-      :closable="false"
-      show-icon
-    />
+    <NoticeBanner v-if="error" type="error" :title="getErrorMessage(error)" />
     <div
       v-if="check.data?.isMappingComplete && check.data.errorCount"
       class="row errors tone-error"

@@ -1,11 +1,12 @@
 <script setup>
 import { Upload } from '@element-plus/icons-vue';
-import { ElAlert, ElUpload } from 'element-plus';
+import { ElUpload } from 'element-plus';
 import { ref } from 'vue';
 
 import { fetchImportTemplate } from '../../api/files';
 import DownloadButton from '../DownloadButton.vue';
 import EmptyState from '../EmptyState.vue';
+import NoticeBanner from '../NoticeBanner.vue';
 
 const MAX_FILE_MEGABYTES = 20;
 const STEPS = {
@@ -28,12 +29,10 @@ async function pickFile({ raw: file }) {
 </script>
 
 <template>
-  <ElAlert
+  <NoticeBanner
     v-if="oversizedFileName"
     type="error"
     :title="`${oversizedFileName} is larger than ${MAX_FILE_MEGABYTES} MB. Split it into smaller files.`"
-    :closable="false"
-    show-icon
   />
   <section class="card stack picker">
     <ElUpload drag :auto-upload="false" :show-file-list="false" :on-change="pickFile">

@@ -50,7 +50,7 @@ button {
   top: calc(100% + 2px);
   left: 50%;
   display: none;
-  max-width: 240px;
+  max-width: 128px;
   padding: 0 6px;
   border-radius: 6px;
   background: var(--surface);
@@ -64,5 +64,9 @@ button {
 .visible,
 button:hover .label {
   display: block;
+}
+
+button:hover .label {
+  max-width: 400px;
 }
 </style>

@@ -1,5 +1,5 @@
 <script setup>
-import { ElAlert, ElInput } from 'element-plus';
+import { ElInput } from 'element-plus';
 import { computed, reactive } from 'vue';
 
 import { closeRunSheet } from '../../api/commands';
@@ -8,6 +8,7 @@ import { showSuccessToast } from '../../utils/feedback';
 import FormDialog from '../FormDialog.vue';
 import FormField from '../FormField.vue';
 import MoneyInput from '../MoneyInput.vue';
+import NoticeBanner from '../NoticeBanner.vue';
 import CashDifference from './CashDifference.vue';
 
 const props = defineProps({ sheet: { type: Object, required: true } });
@@ -46,12 +47,10 @@ async function saveClosing() {
     :width="560"
   >
     <div class="stack summary">
-      <ElAlert
+      <NoticeBanner
         v-if="sheet.openReviewCount"
         type="warning"
         :title="`${formatCount(sheet.openReviewCount, 'attempt')} still to review. A decision can change the cash.`"
-        :closable="false"
-        show-icon
       />
       <section v-for="{ noun, tasks } in parcelLists" :key="noun">
         <h3>Take in {{ formatCount(tasks.length, noun) }}</h3>

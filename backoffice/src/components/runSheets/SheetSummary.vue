@@ -1,10 +1,10 @@
 <script setup>
 import { Money, Wallet } from '@element-plus/icons-vue';
-import { ElAlert } from 'element-plus';
 import { computed } from 'vue';
 
 import { useCounterCards } from '../../composables/useCounterCards';
 import { useFormatter } from '../../composables/useFormatter';
+import NoticeBanner from '../NoticeBanner.vue';
 import SummaryCards from '../SummaryCards.vue';
 
 const props = defineProps({ sheet: { type: Object, required: true } });
@@ -33,18 +33,15 @@ const cards = computed(() => {
 <template>
   <SummaryCards :cards="cards" />
   <template v-if="closing">
-    <ElAlert
+    <NoticeBanner
       v-if="Number(closing.cashChange)"
       type="warning"
       :title="`The expected cash changed from ${formatMoney(closing.expectedCashAtClosing)} to ${formatMoney(sheet.expectedCash)} after this sheet was closed.`"
-      :closable="false"
-      show-icon
     />
-    <ElAlert
+    <NoticeBanner
       type="info"
       :title="`Closed by ${closing.closedBy.name} on ${formatDateTime(closing.closedAt)}`"
       :description="closing.note ?? ''"
-      :closable="false"
     />
   </template>
 </template>

@@ -1,6 +1,6 @@
 <script setup>
-import { ElCheckbox, ElTable, ElTableColumn } from 'element-plus';
 import { useKeyModifier } from '@vueuse/core';
+import { ElCheckbox, ElTable, ElTableColumn } from 'element-plus';
 
 import { useFormatter } from '../../composables/useFormatter';
 import { TASK_STATUSES } from '../../constants/presentation';

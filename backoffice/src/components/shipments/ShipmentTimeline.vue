@@ -25,7 +25,12 @@ const ENTRY_DESCRIBERS = {
   UNASSIGNED: ({ agent }) => ({ label: `Taken off ${agent.name}’s run sheet`, icon: Minus }),
   EDITED: ({ changes }) => ({ label: 'Edited', icon: EditPen, notes: changes.map(describeChange) }),
   VERIFIED: () => ({ label: 'Verified', icon: Check, tone: 'tertiary' }),
-  ATTEMPTED: (_entry, attempt) => ({ ...describeOutcome(attempt, props.task.type), attempt }),
+  ATTEMPTED(_entry, attempt) {
+    const outcome = describeOutcome(attempt, props.task.type);
+    return attempt.isApplied
+      ? { ...outcome, attempt }
+      : { ...outcome, attempt, label: `${outcome.label} (does not count)`, tone: 'neutral' };
+  },
   REVIEWED: (_entry, { agent, reviewDecision, reviewNote }) => ({
     label: `${agent.name}’s attempt ${reviewDecision === 'ACCEPT' ? 'accepted' : 'reviewed'}`,
     icon: Flag,
