@@ -21,6 +21,8 @@ import { waitForUrl } from '../../dev/scripts/waitForUrl';
 import * as settings from './runSettings';
 
 const API_START_TIMEOUT_MS = 60 * 1000;
+// With the default keep-alive of 5 s, a busy test process can reuse a socket that Uvicorn closed.
+const UVICORN_ARGS = ['-m', 'uvicorn', 'app.main:app', '--timeout-keep-alive', '600'];
 const EXECUTE_STATEMENT_SCRIPT =
   'import psycopg, sys; psycopg.connect(sys.argv[1], autocommit=True).execute(sys.argv[2])';
 
@@ -52,7 +54,7 @@ async function startApi(cleanups, previewUrl) {
 
   const port = await probePort(0, LOOPBACK_HOST);
   const logFile = fs.openSync(settings.API_LOG_PATH, 'w');
-  const api = spawn(PYTHON_PATH, ['-m', 'uvicorn', 'app.main:app', '--port', port], {
+  const api = spawn(PYTHON_PATH, [...UVICORN_ARGS, '--port', port], {
     cwd: SERVER_DIRECTORY,
     env,
     stdio: ['ignore', logFile, logFile],
