@@ -42,7 +42,8 @@ function listExpectedAttempts({ agentId, outcome, filesBase64, cashByAwb }) {
 
 /**
  * A saved capture is on the server exactly once for each task, with its cash and its files. An
- * unsaved one is absent, and one that a process death interrupted is complete or absent.
+ * unsaved one is absent, and one that a process death interrupted is complete or absent;
+ * its `state` is settled here, for the cash check.
  */
 export async function checkAttempts({ captures, recorder, supervisor }, tasks) {
   const attempts = tasks.flatMap(({ awb, attempts }) => attempts.map((item) => ({ ...item, awb })));
