@@ -178,3 +178,7 @@ a.list-row:is(:hover, :focus-visible) {
     display: none !important;
   }
 }
+
+@page {
+  margin: 10mm;
+}

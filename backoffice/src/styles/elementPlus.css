@@ -119,6 +119,7 @@
 .el-message-box {
   max-width: min(var(--el-messagebox-width, 100vw), 100vw - 32px);
   padding: 24px;
+  border: 1px solid var(--border);
   border-radius: 24px;
 }
 
