@@ -10,7 +10,8 @@ import { AppProviders } from './src/context/AppContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { FONT_ASSETS } from './src/styles/fonts';
 
-export default function App({ device }) {
+/** `InsetsProvider` reports the system bars' insets for the screen of `device`. */
+export default function App({ device, InsetsProvider = SafeAreaProvider }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 
   // After `fontError` the app continues with the system font.
@@ -20,7 +21,7 @@ export default function App({ device }) {
 
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
+      <InsetsProvider>
         <KeyboardProvider>
           <StatusBar style="light" />
           <ErrorBoundary onError={() => device.splash.hide()}>
@@ -30,7 +31,7 @@ export default function App({ device }) {
           </ErrorBoundary>
           <ToastHost />
         </KeyboardProvider>
-      </SafeAreaProvider>
+      </InsetsProvider>
     </GestureHandlerRootView>
   );
 }

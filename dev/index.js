@@ -5,6 +5,7 @@ import App from '../App';
 import { getServices } from '../src/services';
 import { createPreviewDevice } from './preview/createPreviewDevice';
 import { PreviewPage } from './preview/panel/PreviewPage';
+import { SystemBars } from './preview/SystemBars';
 
 const MIN_PANEL_WINDOW_WIDTH = 900;
 const DEFAULT_API_URL = 'http://localhost:8000';
@@ -21,7 +22,7 @@ function startApp() {
     ...controls,
     runBackgroundSync: () => getServices(device).background.handleSyncTask(),
   };
-  registerRootComponent(() => <App device={device} />);
+  registerRootComponent(() => <App device={device} InsetsProvider={SystemBars} />);
 }
 
 if (query.get('panel') !== '0' && window.innerWidth >= MIN_PANEL_WINDOW_WIDTH) {

@@ -2,7 +2,6 @@ import axios from 'axios';
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
-import { database } from '../../src/device/database';
 import { flags } from '../../src/device/flags';
 import { ids } from '../../src/device/ids';
 import { images } from '../../src/device/images';
@@ -11,6 +10,7 @@ import { createSystemStandIns } from '../standIns/createSystemStandIns';
 import { INITIAL_DEVICE_STATE } from '../standIns/deviceState';
 import { createBrowserFiles } from './device/createBrowserFiles';
 import { createCameraViews } from './device/createCameraViews';
+import { createFaultyDatabase } from './device/createFaultyDatabase';
 import { createOffsetClock } from './device/createOffsetClock';
 import { openDateDialog } from './device/openDateDialog';
 import { SignaturePad } from './device/SignaturePad';
@@ -21,9 +21,17 @@ const FIX_INTERVAL_MS = 5 * 1000;
 const SKIPPED_FIX_INTERVAL_MS = 30 * 1000;
 const MAX_SKIPPED_FIX_COUNT = 120;
 
+const INITIAL_STATE = {
+  ...INITIAL_DEVICE_STATE,
+  clockOffsetMs: 0,
+  cameraScene: 'document',
+  databaseFault: null,
+  mapFault: null,
+};
+
 const createPersistedStore = () =>
   createStore(
-    persist(() => ({ ...INITIAL_DEVICE_STATE, clockOffsetMs: 0, cameraScene: 'document' }), {
+    persist(() => INITIAL_STATE, {
       name: 'doorstamp-preview',
       partialize: (state) => ({ ...state, isAppActive: true }),
     }),
@@ -48,12 +56,17 @@ export function createPreviewDevice({ baseUrl }) {
   }
   setInterval(reportPosition, FIX_INTERVAL_MS);
 
+  function FaultyStopMap(props) {
+    if (store.getState().mapFault === 'CRASHING') throw new Error('mapFault=CRASHING');
+    return <StopMap {...props} />;
+  }
+
   const device = {
     ...system.adapters,
     http: transport.http,
     clock,
     ids,
-    database,
+    database: createFaultyDatabase(store),
     flags,
     images,
     files: createBrowserFiles(store),
@@ -63,7 +76,12 @@ export function createPreviewDevice({ baseUrl }) {
           ? system.adapters.datePicker.open(options)
           : openDateDialog(options),
     },
-    components: { ...cameras.components, SignaturePad, StopMap },
+    maps: {
+      get isConfigured() {
+        return store.getState().mapFault !== 'NO_KEY';
+      },
+    },
+    components: { ...cameras.components, SignaturePad, StopMap: FaultyStopMap },
   };
 
   const controls = {
@@ -87,6 +105,9 @@ export function createPreviewDevice({ baseUrl }) {
         await reportPosition();
       }
     },
+    setDatabaseFault: (databaseFault) => store.setState({ databaseFault }),
+    /** `mapFault` is null, NO_KEY or CRASHING. It applies when the map next opens. */
+    setMapFault: (mapFault) => store.setState({ mapFault }),
     resetClock: () => store.setState({ clockOffsetMs: 0 }),
   };
 

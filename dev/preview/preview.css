@@ -6,6 +6,10 @@
 .viewfinder {
   object-fit: cover;
 }
+/* Centres the parcel's barcode in a wide viewport. */
+[data-testid='barcode-scanner'] .viewfinder {
+  object-position: 50% 39%;
+}
 .map-pin {
   position: absolute;
   padding: 0;
@@ -44,4 +48,32 @@
   color: #0f3d26;
   font: inherit;
   font-weight: 600;
+}
+.system-bars {
+  position: fixed;
+  inset: 0;
+  /* Above react-native-web's Modal, whose z-index is 9999. */
+  z-index: 10000;
+  display: flex;
+  flex-direction: column;
+  justify-content: space-between;
+  pointer-events: none;
+}
+.status-bar {
+  display: flex;
+  align-items: center;
+  justify-content: flex-end;
+  padding: 0 16px;
+  color: #fff;
+}
+.navigation-bar {
+  display: grid;
+  place-items: center;
+}
+.navigation-bar::after {
+  content: '';
+  width: 108px;
+  height: 4px;
+  border-radius: 2px;
+  background: #8a938f;
 }

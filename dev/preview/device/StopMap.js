@@ -66,7 +66,7 @@ export function StopMap({ stops, selectedStopId, onSelectStop, style }) {
           style={{ left: `${scaleLng(lng)}%`, bottom: `${scaleLat(lat)}%` }}
           onClick={() => onSelectStop(id)}
         >
-          <svg width="28" height="38">
+          <svg width="48" height="48" viewBox="-10 -10 48 48">
             <path d={PIN_PATH} fill={color} stroke="#fff" strokeWidth="1.5" />
             <circle cx="14" cy="14" r="4.5" fill="#fff" />
           </svg>

@@ -16,6 +16,16 @@ const SIGNAL_OPTIONS = [
   ['250', 'Poor, 250 m'],
   ['none', 'None'],
 ];
+const DATABASE_OPTIONS = [
+  ['', 'Working'],
+  ['STALLED', 'Stalled'],
+  ['FAILING', 'Failing'],
+];
+const MAP_OPTIONS = [
+  ['', 'Working'],
+  ['NO_KEY', 'No key'],
+  ['CRASHING', 'Crashing'],
+];
 const LOCATION_TOGGLES = {
   isEnabled: 'Location switched on',
   isPrecise: 'Precise',
@@ -144,6 +154,26 @@ function CameraSection({ state, controls }) {
   );
 }
 
+function FaultsSection({ state, controls }) {
+  return (
+    <Section title="Faults">
+      <Toggle label="No space for files" value={state.isDiskFull} onChange={controls.setDiskFull} />
+      <Choice
+        label="Database"
+        value={state.databaseFault ?? ''}
+        options={DATABASE_OPTIONS}
+        onChange={(fault) => controls.setDatabaseFault(fault || null)}
+      />
+      <Choice
+        label="Map"
+        value={state.mapFault ?? ''}
+        options={MAP_OPTIONS}
+        onChange={(fault) => controls.setMapFault(fault || null)}
+      />
+    </Section>
+  );
+}
+
 export function ControlPanel({ controls }) {
   const state = useSyncExternalStore(controls.subscribe, controls.getState);
   return (
@@ -152,6 +182,7 @@ export function ControlPanel({ controls }) {
       <PhoneSection state={state} controls={controls} />
       <LocationSection state={state} controls={controls} />
       <CameraSection state={state} controls={controls} />
+      <FaultsSection state={state} controls={controls} />
     </>
   );
 }
