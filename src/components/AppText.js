@@ -6,7 +6,8 @@ import { useColors } from '../styles/themedStyles';
 /** `variant` is a key of TYPOGRAPHY, and `color` is a palette token. */
 export function AppText({ variant = 'body', color = 'text', isCentered, style, ...textProps }) {
   const colors = useColors();
-  const textAlign = isCentered ? 'center' : undefined;
+  // An explicit side keeps a right-to-left name in line with the rows around it.
+  const textAlign = isCentered ? 'center' : 'left';
 
   return (
     <Text
@@ -18,5 +19,6 @@ export function AppText({ variant = 'body', color = 'text', isCentered, style, .
 
 const styles = StyleSheet.create({
   // A word that is longer than its container breaks instead of widening it.
-  text: { minWidth: 0, maxWidth: '100%' },
+  // `flexShrink` is Android's default; a browser's is 1, which would hide overflow in the preview.
+  text: { minWidth: 0, maxWidth: '100%', flexShrink: 0 },
 });

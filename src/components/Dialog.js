@@ -1,8 +1,9 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { RADII } from '../styles/theme';
 import { createThemedStyles } from '../styles/themedStyles';
+import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconBox } from './IconBox';
@@ -12,7 +13,7 @@ export function Dialog({ icon, tone = 'warning', title, message, actions, onDism
   const styles = useStyles();
 
   return (
-    <Modal transparent animationType="fade" aria-label={title} onRequestClose={onDismiss}>
+    <AppModal transparent label={title} onClose={onDismiss}>
       <SafeAreaView style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.scrollContent}>
           <View style={styles.dialog}>
@@ -35,7 +36,7 @@ export function Dialog({ icon, tone = 'warning', title, message, actions, onDism
           </View>
         </ScrollView>
       </SafeAreaView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -1,6 +1,6 @@
 import { createContext, useImperativeHandle, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CENTERED_COLUMN, SIZES } from '../styles/theme';
@@ -29,9 +29,10 @@ export function FormScreen({
   const [fieldViews] = useState(() => new Map());
 
   useImperativeHandle(ref, () => ({
-    scrollToFirstError(errors) {
+    async scrollToFirstError(errors) {
       const fieldName = Object.keys(errors).find((name) => errors[name]);
-      Keyboard.dismiss();
+      // The scroll view sets its own offset on every frame until the keyboard has closed.
+      await KeyboardController.dismiss();
       fieldViews.get(fieldName)?.measureLayout(contentRef.current, (_x, y) => {
         scrollViewRef.current?.scrollTo({ y: y - SIZES.gutter });
       });

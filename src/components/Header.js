@@ -20,7 +20,7 @@ export function HeaderPanel({ style, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
-  return <View style={[styles.panel, { paddingTop: insets.top + 12 }, style]}>{children}</View>;
+  return <View style={[styles.panel, { paddingTop: insets.top + 8 }, style]}>{children}</View>;
 }
 
 /** `leftAction` and `rightAction` are IconButton props. `leftAction` defaults to Back. */

@@ -20,8 +20,8 @@ function showOrderToast({ stopCount, distanceM, hasPosition }) {
 export function OrderStopsDialog({ onClose }) {
   const agent = useAgent();
   const orderStops = useActionWithToast(async () => {
-    showOrderToast(await agent.stops.optimizeOrder());
-    onClose();
+    // The dialog also closes after a failure, because it would cover the error toast.
+    showOrderToast(await agent.stops.optimizeOrder().finally(onClose));
   });
 
   return (

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Field, useControlStyles } from './Field';
@@ -24,7 +24,7 @@ export function PickerField({
   return (
     <Field name={name} label={isInline ? null : label} error={error}>
       <View>
-        <View aria-hidden style={[controlStyles.box, error && controlStyles.invalid]}>
+        <View style={[controlStyles.box, error && controlStyles.invalid]}>
           {isInline && <AppText color="textVariant">{label}</AppText>}
           <AppText
             variant="input"
@@ -38,6 +38,7 @@ export function PickerField({
         <Picker
           accessibilityLabel={label}
           prompt={label}
+          onFocus={Keyboard.dismiss}
           selectedValue={selectedOption ? value : NO_VALUE}
           onValueChange={(nextValue) => onChange(nextValue === NO_VALUE ? null : nextValue)}
           style={styles.picker}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Image, Modal, View } from 'react-native';
+import { Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MediaKind } from '../constants/enums';
@@ -7,6 +7,7 @@ import { MEDIA_PRESENTATION } from '../constants/taskPresentation';
 import { useMediaUri } from '../hooks/useAgentQueries';
 import { RADII } from '../styles/theme';
 import { createThemedStyles } from '../styles/themedStyles';
+import { AppModal } from './AppModal';
 import { Header } from './Header';
 import { Screen } from './Screen';
 import { Touchable } from './Touchable';
@@ -36,7 +37,7 @@ export function ProofImage({ media, label = MEDIA_PRESENTATION[media.kind].label
         {renderImage(isSignature ? 'contain' : 'cover')}
       </Touchable>
       {isExpanded && (
-        <Modal animationType="fade" aria-label={label} onRequestClose={collapse}>
+        <AppModal label={label} onClose={collapse}>
           <Screen background="camera">
             <Header
               isOverCamera
@@ -47,7 +48,7 @@ export function ProofImage({ media, label = MEDIA_PRESENTATION[media.kind].label
               {renderImage('contain')}
             </View>
           </Screen>
-        </Modal>
+        </AppModal>
       )}
     </>
   );

@@ -12,14 +12,18 @@ import { useSession } from '../hooks/useSession';
 import { useTrackingStatus } from '../hooks/useStatus';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
 import { DaySummaryScreen } from '../screens/DaySummaryScreen';
+import { FailureScreen } from '../screens/FailureScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { LoadCheckScreen } from '../screens/LoadCheckScreen';
 import { PermissionsScreen } from '../screens/PermissionsScreen';
+import { PodCaptureScreen } from '../screens/PodCaptureScreen';
 import { RunSheetScreen } from '../screens/RunSheetScreen';
+import { ScanScreen } from '../screens/ScanScreen';
+import { SelfRunSheetScreen } from '../screens/SelfRunSheetScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SyncQueueScreen } from '../screens/SyncQueueScreen';
 import { TaskDetailScreen } from '../screens/TaskDetailScreen';
 import { useColors } from '../styles/themedStyles';
-import { captureRoutes } from './captureRoutes';
 
 const Stack = createNativeStackNavigator();
 
@@ -30,7 +34,11 @@ const AGENT_ROUTES = {
   SyncQueue: SyncQueueScreen,
   DaySummary: DaySummaryScreen,
   ChangePassword: ChangePasswordScreen,
-  ...captureRoutes,
+  PodCapture: PodCaptureScreen,
+  Failure: FailureScreen,
+  Scan: ScanScreen,
+  SelfRunSheet: SelfRunSheetScreen,
+  LoadCheck: LoadCheckScreen,
 };
 
 function getRoutes({ status, hasSeenIntroduction }) {

@@ -25,7 +25,7 @@ describe('the overview', () => {
 
     await act(() => services.background.handleLocationFixes([{ ...fix, isMock: false }]));
 
-    const pingLabel = `Last location ping at ${agent.formatters.formatTime(fix.timestamp)}`;
+    const pingLabel = `Location last shared at ${agent.formatters.formatTime(fix.timestamp)}`;
     expect(await screen.findByLabelText(pingLabel)).toBeOnTheScreen();
     expect(screen.getByLabelText('Battery 76%')).toBeOnTheScreen();
   });

@@ -129,10 +129,7 @@ describe('the map', () => {
 
   test.each([
     ['Map unavailable offline', goOffline],
-    [
-      'This version has no map',
-      ({ device }) => Object.assign(device.maps, { isConfigured: false }),
-    ],
+    ['The map is not set up', ({ device }) => Object.assign(device.maps, { isConfigured: false })],
   ])('is replaced by "%s"', async (title, prepare) => {
     await openDeliveries({ prepare });
 

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Banner } from '../components/Banner';
@@ -15,6 +15,9 @@ import { useServices } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
 import { useValidatedForm } from '../hooks/useValidatedForm';
 import { useSignInStyles } from '../styles/signInStyles';
+
+// In a shorter window the full hero would push a notice and the Sign in button out of view.
+const MIN_FULL_HERO_WINDOW_HEIGHT = 720;
 
 const END_REASON_TITLES = {
   EXPIRED: 'Your sign-in ended after 72 hours offline',
@@ -48,6 +51,7 @@ export function SignInScreen() {
   const { session } = useServices();
   const { endReason, lastIdentifier } = useSession();
   const isOnline = useIsOnline();
+  const isCompact = useWindowDimensions().height < MIN_FULL_HERO_WINDOW_HEIGHT;
   const passwordRef = useRef(null);
   const { screenRef, getFieldProps, submit, submitErrorMessage, isSubmitting } = useValidatedForm({
     initialValues: { identifier: lastIdentifier, password: '' },
@@ -57,8 +61,8 @@ export function SignInScreen() {
   const notice = getNotice({ submitErrorMessage, isOnline, endReason });
 
   const hero = (
-    <HeaderPanel style={styles.hero}>
-      <View style={styles.logo}>
+    <HeaderPanel style={[styles.hero, isCompact && styles.compactHero]}>
+      <View style={[styles.logo, isCompact && styles.compactLogo]}>
         <Logo />
       </View>
       <AppText role="heading" variant="display" color="onHeader" style={styles.productName}>

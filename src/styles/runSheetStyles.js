@@ -32,12 +32,15 @@ export const useRunSheetStyles = createThemedStyles((colors) => ({
     outlineWidth: 0,
   },
 
-  tabs: { flexGrow: 1, paddingHorizontal: 6 },
+  tabs: { flexDirection: 'row', paddingHorizontal: 6 },
+  // With large text a tab shrinks, and its count wraps below its label.
   tab: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 8,
+    paddingVertical: 4,
     borderBottomWidth: 2,
     borderBottomColor: colors.border,
   },

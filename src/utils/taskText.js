@@ -1,3 +1,5 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+
 import { getCashDueMinor, getShortAddress, isPickup } from '../domain/tasks';
 
 export function getConsigneeText(task) {
@@ -6,6 +8,12 @@ export function getConsigneeText(task) {
 
 export function getAddressText(task) {
   return task.address ? getShortAddress(task.address) : 'No address yet';
+}
+
+/** Groups the digits of a valid international number. Anything else stays as the hub entered it. */
+export function getPhoneText({ phone }) {
+  const phoneNumber = parsePhoneNumberFromString(phone, { extract: false });
+  return phoneNumber?.isValid() ? phoneNumber.formatInternational() : phone || 'No phone number';
 }
 
 export function getPaymentText(task, formatMoney) {

@@ -1,16 +1,16 @@
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { AppModal } from '../AppModal';
 import { Screen } from '../Screen';
 
 /** Covers a form without leaving it. Shown while mounted; the back button calls `onClose`. */
 export function CameraModal({ label, onClose, children }) {
   return (
-    <Modal animationType="fade" aria-label={label} onRequestClose={onClose}>
+    <AppModal label={label} onClose={onClose}>
       {/* An Android Modal is a separate window, which the app's root view does not reach. */}
       <GestureHandlerRootView>
         <Screen background="camera">{children}</Screen>
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }

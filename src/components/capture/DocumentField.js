@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { usePodCaptureStyles } from '../../styles/podCaptureStyles';
+import { formatFileSize } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { DocumentScanner } from '../camera/DocumentScanner';
@@ -22,7 +23,7 @@ export function DocumentField({ draftKey, label, scanTitle, media, onChange }) {
           <View style={styles.documentTexts}>
             <AppText variant="bodyStrong">{label}</AppText>
             <AppText variant="caption" color="textVariant">
-              {Math.ceil(media.bytes / 1000)} KB
+              {formatFileSize(media.bytes)}
             </AppText>
           </View>
           <IconButton icon="camera-outline" label="Scan again" onPress={startScanning} />

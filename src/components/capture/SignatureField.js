@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useDevice } from '../../hooks/useServices';
 import { usePodCaptureStyles } from '../../styles/podCaptureStyles';
+import { SIZES } from '../../styles/theme';
 import { useColors } from '../../styles/themedStyles';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -15,6 +16,9 @@ export function SignatureField({ label, signature, error, onChange }) {
   const colors = useColors();
   const { SignaturePad } = useDevice().components;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { width, height } = useWindowDimensions();
+  // A rotation must not narrow the pad, which would cut off the strokes on its right.
+  const maxWidth = Math.min(width, height) - 2 * SIZES.gutter;
   const padRef = useRef(null);
   const [hasInk, setHasInk] = useState(Boolean(signature));
 
@@ -40,7 +44,7 @@ export function SignatureField({ label, signature, error, onChange }) {
       label={label}
       labelAccessory={clearButton}
       error={error}
-      style={styles.signatureField}
+      style={[styles.signatureField, { maxWidth }]}
     >
       <View style={[styles.signatureBox, error && styles.invalidSignatureBox]}>
         <View accessible role="img" aria-label="Signature pad" style={styles.signaturePad}>

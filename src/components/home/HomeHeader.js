@@ -24,9 +24,9 @@ function TrackingPills() {
     <>
       <StatusPill
         accessible
-        aria-label={pingTime ? `Last location ping at ${pingTime}` : 'No location ping yet'}
+        aria-label={pingTime ? `Location last shared at ${pingTime}` : 'No location shared yet'}
         icon="navigate"
-        text={pingTime ?? 'No ping yet'}
+        text={pingTime ?? 'No GPS yet'}
       />
       {batteryPct !== null && (
         <StatusPill
@@ -56,7 +56,7 @@ export function HomeHeader({ tasks }) {
             <AppText variant="caption" color="onHeaderVariant">
               {joinParts(formatDate(getToday()), `${user.hub.name} hub`)}
             </AppText>
-            <AppText role="heading" variant="headline" color="onHeader" numberOfLines={2}>
+            <AppText role="heading" variant="headline" color="onHeader" numberOfLines={1}>
               {user.name}
             </AppText>
           </View>

@@ -36,7 +36,7 @@ export function NoMatchesState({ filter }) {
       action={
         hasMatchInOtherTab
           ? { title: 'Show all matches', onPress: () => filter.setTabKey('ALL') }
-          : { title: 'Show all shipments', onPress: () => filter.setQuery('') }
+          : { title: 'Show the list', onPress: () => filter.setQuery('') }
       }
     />
   );

@@ -13,8 +13,6 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { OrderStopsDialog } from '../OrderStopsDialog';
 
-const SEARCH_LABEL = 'Search AWB, name or address';
-
 function SearchBox({ query, onChange }) {
   const styles = useRunSheetStyles();
   const colors = useColors();
@@ -23,8 +21,8 @@ function SearchBox({ query, onChange }) {
     <View style={styles.searchBox}>
       <Icon name="search" color="onHeaderVariant" />
       <TextInput
-        aria-label={SEARCH_LABEL}
-        placeholder={SEARCH_LABEL}
+        aria-label="Search AWB, name or address"
+        placeholder="AWB, name, address"
         placeholderTextColor={colors.onHeaderVariant}
         cursorColor={colors.onHeader}
         value={query}

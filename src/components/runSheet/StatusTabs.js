@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useRunSheetStyles } from '../../styles/runSheetStyles';
 import { AppText } from '../AppText';
@@ -8,28 +8,25 @@ export function StatusTabs({ tabs, activeKey, onChange }) {
   const styles = useRunSheetStyles();
 
   return (
-    <View role="tablist">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.tabs}
-      >
-        {tabs.map(({ key, title }) => (
-          <Touchable
-            key={key}
-            role="tab"
-            label={title}
-            aria-selected={key === activeKey}
-            onPress={() => onChange(key)}
-            style={[styles.tab, key === activeKey && styles.activeTab]}
+    <View role="tablist" style={styles.tabs}>
+      {tabs.map(({ key, title }) => (
+        <Touchable
+          key={key}
+          role="tab"
+          label={title}
+          aria-selected={key === activeKey}
+          onPress={() => onChange(key)}
+          style={[styles.tab, key === activeKey && styles.activeTab]}
+        >
+          <AppText
+            isCentered
+            variant="bodyStrong"
+            color={key === activeKey ? 'primary' : 'textVariant'}
           >
-            <AppText variant="bodyStrong" color={key === activeKey ? 'primary' : 'textVariant'}>
-              {title}
-            </AppText>
-          </Touchable>
-        ))}
-      </ScrollView>
+            {title}
+          </AppText>
+        </Touchable>
+      ))}
     </View>
   );
 }

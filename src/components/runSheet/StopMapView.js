@@ -26,8 +26,8 @@ function getUnavailableState({ isOnline, isConfigured, stopCount }) {
   }
   if (!isConfigured) {
     return {
-      title: 'This version has no map',
-      message: 'It was built without a Google Maps key. Navigate still works on each shipment.',
+      title: 'The map is not set up',
+      message: 'Open a shipment and tap Navigate for directions.',
     };
   }
   if (stopCount === 0) {

@@ -19,8 +19,9 @@ function Viewport({ scanner, height }) {
   // On a small phone the keyboard would cover the field below the camera.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
-  if (scanner.camera.problem)
+  if (scanner.camera.problem) {
     return isKeyboardVisible ? null : <ScannerProblem scanner={scanner} />;
+  }
   return (
     // The wrapper collapses, not the viewport: a camera view without a size has no surface to run on.
     <View collapsable={false} style={isKeyboardVisible && styles.collapsedWrapper}>

@@ -7,7 +7,7 @@ import {
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSyncStatus } from '../../hooks/useStatus';
 import { getErrorKindMessage } from '../../utils/errorMessages';
-import { formatCount, joinParts } from '../../utils/text';
+import { formatCount, formatFileSize, joinParts } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 import { ItemCard } from '../ItemCard';
@@ -15,7 +15,7 @@ import { ItemCard } from '../ItemCard';
 function describeItem(item, formatRecentTime) {
   if (item.kind === QueueItemKind.MEDIA) {
     const { icon, label } = MEDIA_PRESENTATION[item.mediaKind];
-    const detail = `${Math.ceil(item.bytes / 1024)} KB`;
+    const detail = formatFileSize(item.bytes);
     return { icon, tone: 'info', title: `${label} ${item.awb}`, detail };
   }
   const detail = formatRecentTime(item.createdAt);

@@ -4,7 +4,7 @@ import { getNavigationUrl } from '../../domain/tasks';
 import { useDistanceTo } from '../../hooks/useDistanceTo';
 import { useDevice } from '../../hooks/useServices';
 import { useTaskDetailStyles } from '../../styles/taskDetailStyles';
-import { getConsigneeText } from '../../utils/taskText';
+import { getConsigneeText, getPhoneText } from '../../utils/taskText';
 import { joinParts } from '../../utils/text';
 import { showErrorToast } from '../../utils/toast';
 import { AppText } from '../AppText';
@@ -24,7 +24,7 @@ export function ContactCard({ task }) {
     links
       .openUrl(`tel:${task.phone.replace(/[^\d+]/g, '')}`)
       .catch(() =>
-        showErrorToast('This device cannot make calls', `Dial ${task.phone} on a phone.`),
+        showErrorToast('This device cannot make calls', `Dial ${getPhoneText(task)} on a phone.`),
       );
   }
 
@@ -52,7 +52,7 @@ export function ContactCard({ task }) {
         {task.address || 'No address yet'}
       </AppText>
       <AppText color="textVariant">
-        {joinParts(task.phone || 'No phone number', distance && `${distance} away`)}
+        {joinParts(getPhoneText(task), distance && `${distance} away`)}
       </AppText>
       {(canCall || canNavigate) && (
         <View style={styles.contactActions}>
