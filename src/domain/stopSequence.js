@@ -5,7 +5,6 @@ const MAX_MOVED_SEGMENT_LENGTH = 3;
 const MAX_PERTURBED_SEGMENT_LENGTH = 30;
 const PERTURBATION_COUNT = 1000;
 const MIN_NODE_COUNT_TO_OPTIMIZE = 4;
-const DIRECTIONS = [1, -1];
 
 // A move must shorten its edges by more than this fraction. Otherwise floating-point rounding on
 // equal or very large distances could make two moves undo each other forever.
@@ -64,7 +63,8 @@ function buildNearestNeighborOrder(neighbors) {
 function applyTwoOptMove(tour, neighbors, a, direction) {
   const { distanceMatrix } = tour;
   const b = tour.getAdjacentNode(a, direction);
-  for (const c of neighbors[a]) {
+  for (let rank = 0; rank < neighbors[a].length; rank += 1) {
+    const c = neighbors[a][rank];
     if (distanceMatrix[a][c] >= distanceMatrix[a][b]) break;
     const d = tour.getAdjacentNode(c, direction);
     const oldLength = distanceMatrix[a][b] + distanceMatrix[c][d];
@@ -90,10 +90,12 @@ function applyOrOptMove(tour, neighbors, first, direction) {
     if (after === before) break;
     const boundaryLength = distanceMatrix[before][first] + distanceMatrix[last][after];
     const bridgeLength = distanceMatrix[before][after];
-    for (const c of neighbors[first]) {
+    // An interpreter allocates an iterator for each for…of, which is slow in the hottest loops.
+    for (let rank = 0; rank < neighbors[first].length; rank += 1) {
+      const c = neighbors[first][rank];
       if (distanceMatrix[first][c] >= boundaryLength - bridgeLength) break;
       if (segment.includes(c)) continue;
-      for (const side of DIRECTIONS) {
+      for (let side = 1; side >= -1; side -= 2) {
         const d = tour.getAdjacentNode(c, side);
         const newLength = bridgeLength + distanceMatrix[c][first] + distanceMatrix[last][d];
         if (isShorter(newLength, boundaryLength + distanceMatrix[c][d]) && !segment.includes(d)) {
