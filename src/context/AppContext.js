@@ -12,6 +12,15 @@ const QUERY_DEFAULTS = {
   mutations: { networkMode: 'always', gcTime: 0 },
 };
 
+/**
+ * Waits for the running reads, which may predate the write, and then reads again. Cancelling them
+ * would leave a screen unchanged for as long as a sync keeps writing.
+ */
+async function refreshQueries(queryClient) {
+  await queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
+  await queryClient.invalidateQueries({}, { cancelRefetch: false });
+}
+
 export function AppProviders({ device, children }) {
   const value = useMemo(() => ({ device, services: getServices(device) }), [device]);
   const [queryClient] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));
@@ -20,12 +29,7 @@ export function AppProviders({ device, children }) {
   useEffect(() => services.startForegroundTriggers(), [services]);
 
   useEffect(
-    () =>
-      services.events.subscribe(AppEvent.DATA_CHANGED, async () => {
-        // A first read that is still running would otherwise be kept, though it predates the write.
-        await queryClient.cancelQueries();
-        await queryClient.invalidateQueries();
-      }),
+    () => services.events.subscribe(AppEvent.DATA_CHANGED, () => refreshQueries(queryClient)),
     [queryClient, services],
   );
 
