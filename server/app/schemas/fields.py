@@ -5,6 +5,7 @@ from datetime import UTC, date, datetime
 from decimal import Decimal
 from typing import Annotated
 
+import email_validator
 from pydantic import (
     AfterValidator,
     AwareDatetime,
@@ -20,6 +21,10 @@ AWB_PATTERN = re.compile(r"[!-~]{4,40}")
 MIN_YEAR = 1969
 MAX_YEAR = 9000
 
+# An address is also a sign-in identifier, and private networks use these domains.
+for domain in ("local", "test"):
+    email_validator.SPECIAL_USE_DOMAIN_NAMES.remove(domain)
+
 
 def reject_nul(value: str) -> str:
     if "\x00" in value:
@@ -27,8 +32,12 @@ def reject_nul(value: str) -> str:
     return value
 
 
+def compact_awb(value: str) -> str:
+    return "".join(value.split()).upper()
+
+
 def normalize_awb(value: str) -> str:
-    awb = "".join(value.split()).upper()
+    awb = compact_awb(value)
     if not AWB_PATTERN.fullmatch(awb):
         raise ValueError("must be 4 to 40 printable ASCII characters, not counting spaces")
     return awb

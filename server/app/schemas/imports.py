@@ -3,9 +3,9 @@ from enum import StrEnum
 
 from pydantic import Field
 
-from app.models.enums import PaymentMode, TaskType
 from app.schemas.base import Schema
-from app.schemas.fields import Date, Money
+from app.schemas.fields import Date
+from app.schemas.tasks import TaskFields
 
 
 class ImportField(StrEnum):
@@ -71,20 +71,9 @@ class ImportSkippedRow(Schema):
     message: str
 
 
-class ImportPreviewRow(Schema):
+class ImportPreviewRow(TaskFields):
     row_number: int
     action: ImportAction
-    awb: str
-    type: TaskType
-    consignee_name: str
-    phone: str
-    address: str
-    lat: float | None
-    lng: float | None
-    pieces: int
-    weight_kg: float
-    payment_mode: PaymentMode
-    cod_amount: Money
     agent_name: str | None
     date: dt.date | None
 

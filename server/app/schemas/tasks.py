@@ -7,9 +7,9 @@ from app.schemas.base import Schema
 from app.schemas.fields import Money
 
 
-class TaskSummary(Schema):
-    id: UUID
-    run_sheet_id: UUID | None
+class TaskFields(Schema):
+    """What an order system or a manifest says about a task."""
+
     awb: str
     type: TaskType
     consignee_name: str
@@ -21,6 +21,11 @@ class TaskSummary(Schema):
     weight_kg: float
     payment_mode: PaymentMode
     cod_amount: Money
+
+
+class TaskSummary(TaskFields):
+    id: UUID
+    run_sheet_id: UUID | None
     status: TaskStatus
     attempt_count: int
     updated_at: datetime

@@ -40,9 +40,13 @@ async def import_manifest(
     column_mapping: Annotated[
         str, Form(alias="columnMapping", description=MAPPING_DESCRIPTION)
     ] = "{}",
+    skip_invalid_rows: Annotated[
+        bool, Form(alias="skipInvalidRows", description="The same as the query parameter.")
+    ] = False,
 ) -> ImportResponse:
     """Imports a CSV or XLSX file. Row errors are answered with 200 and `isWritten=false`."""
     check_file_size(file.size or 0)
+    query.skip_invalid_rows |= skip_invalid_rows
     request = imports.ImportRequest(await file.read(), parse_mapping(column_mapping), query)
     return await run_service_in_process(
         context.settings, imports.import_manifest, supervisor, request

@@ -1,6 +1,4 @@
 from collections.abc import Collection, Sequence
-from decimal import Decimal
-from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, Select, and_, func, literal, select
@@ -10,7 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.crud.expressions import match_any
 from app.crud.supervisor.queries import match_filters
 from app.models import AuditEvent, RunSheet, SheetMembership, Task
-from app.models.enums import PaymentMode, TaskStatus
+from app.models.enums import TaskStatus
+from app.schemas.fields import compact_awb
 from app.schemas.supervisor.audit import AuditAction
 from app.schemas.supervisor.task_inputs import TaskInput
 from app.schemas.supervisor.tasks import TaskQuery
@@ -39,7 +38,7 @@ def select_tasks(hub_id: str, query: TaskQuery) -> Select[Task]:
 
 def match_search(text: str) -> ColumnElement[bool]:
     # Labels print an AWB in groups, and people type it that way.
-    is_awb = Task.awb == "".join(text.split()).upper()
+    is_awb = Task.awb == compact_awb(text)
     return is_awb | (func.strpos(Task.search_text, func.lower(text)) > 0)
 
 
@@ -47,24 +46,10 @@ async def insert_missing_tasks(
     session: AsyncSession, hub_id: str, actor_id: UUID, inputs: Sequence[TaskInput]
 ) -> set[UUID]:
     """Inserts the inputs whose AWB and type exist in no hub, and returns the new ids."""
-    inputs = sorted(inputs, key=lambda item: item.key)
+    sorted_inputs = sorted(inputs, key=lambda item: item.key)
+    rows = [{"id": uuid4(), **item.get_initial_columns()} for item in sorted_inputs]
     # One array a column: a VALUES list would exceed PostgreSQL's 65,535 parameters.
-    arrays: dict[str, list[Any]] = {
-        "id": [uuid4() for _ in inputs],
-        "awb": [item.awb for item in inputs],
-        "type": [item.type for item in inputs],
-        "consignee_name": [item.consignee_name for item in inputs],
-        "phone": [item.phone or "" for item in inputs],
-        "address": [item.address for item in inputs],
-        "lat": [item.lat for item in inputs],
-        "lng": [item.lng for item in inputs],
-        "pieces": [item.pieces or 1 for item in inputs],
-        "weight_kg": [item.weight_kg or 0.0 for item in inputs],
-        "payment_mode": [
-            PaymentMode.COD if item.cod_amount else PaymentMode.PREPAID for item in inputs
-        ],
-        "cod_amount": [item.cod_amount or Decimal(0) for item in inputs],
-    }
+    arrays = {name: [row[name] for row in rows] for name in rows[0]}
     columns = [
         func.unnest(literal(values, ARRAY(Task.__table__.c[name].type)))
         for name, values in arrays.items()

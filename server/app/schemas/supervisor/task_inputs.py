@@ -46,9 +46,12 @@ class TaskUpdateRequest(PatchSchema):
         if "lat" in columns or "lng" in columns:
             columns |= {"lat": self.lat, "lng": self.lng}
         if "payment_mode" in columns or "cod_amount" in columns:
-            columns["cod_amount"] = self.cod_amount or Decimal(0)
-            columns["payment_mode"] = PaymentMode.COD if self.cod_amount else PaymentMode.PREPAID
+            columns |= self.get_payment_columns()
         return columns
+
+    def get_payment_columns(self) -> dict[str, Any]:
+        payment_mode = PaymentMode.COD if self.cod_amount else PaymentMode.PREPAID
+        return {"cod_amount": self.cod_amount or Decimal(0), "payment_mode": payment_mode}
 
 
 class TaskInput(TaskUpdateRequest):
@@ -64,6 +67,21 @@ class TaskInput(TaskUpdateRequest):
     @property
     def key(self) -> tuple[str, TaskType]:
         return self.awb, self.type
+
+    def get_initial_columns(self) -> dict[str, Any]:
+        """Returns the columns of a new task, with a default for each omitted field."""
+        return {
+            "awb": self.awb,
+            "type": self.type,
+            "consignee_name": self.consignee_name,
+            "phone": self.phone or "",
+            "address": self.address,
+            "lat": self.lat,
+            "lng": self.lng,
+            "pieces": self.pieces or 1,
+            "weight_kg": self.weight_kg or 0.0,
+            **self.get_payment_columns(),
+        }
 
 
 class TaskBatchRequest(Schema):

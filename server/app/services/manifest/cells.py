@@ -6,13 +6,17 @@ import unicodedata
 import phonenumbers
 
 from app.models.enums import PaymentMode, TaskType
+from app.schemas.imports import ImportField
 from app.services.manifest.errors import InvalidCellError
 from app.services.manifest.fields import normalize_header
 from app.services.manifest.numbers import reject_scientific_notation
-from app.services.manifest.table import NumberCell, collapse_spaces
+from app.services.manifest.table import DateCell, NumberCell, WorkbookCell, collapse_spaces
 
+QUANTITY_FIELDS = [ImportField.PIECES, ImportField.WEIGHT_KG, ImportField.COD_AMOUNT]
 PLACEHOLDERS = {"-", "--", "–", "—", "n/a", "na", "null", "none"}
 SPREADSHEET_ERROR_PATTERN = re.compile(r"#(?:N/A|NAME\?|(?:DIV/0|NULL|NUM|REF|VALUE|SPILL)!|#+)")
+# Excel writes "?" for each letter that the code page lacks; other programs write U+FFFD.
+LOST_LETTERS_PATTERN = re.compile(r"\?{3}|\ufffd")
 # `="0012"` and `'0012` are the two ways to make a spreadsheet keep a number as text.
 TEXT_MARKER_PATTERN = re.compile(r"""="(.*)"|'(.*)""")
 FORMATTED_NUMBER_PATTERN = re.compile(r"\d+[.,]0+|\d{1,3}(?:,\d{2,3})*,\d{3}(?:\.0+)?")
@@ -48,9 +52,25 @@ def clean_code(cell: str) -> str:
     return "" if text.lower() in PLACEHOLDERS else text
 
 
-def check_spreadsheet_error(text: str) -> None:
-    if SPREADSHEET_ERROR_PATTERN.fullmatch(text):
+def check_cell(field: ImportField, cell: str) -> None:
+    """Refuses a cell whose text is not what its author entered or meant."""
+    if SPREADSHEET_ERROR_PATTERN.fullmatch(cell.strip()):
         raise InvalidCellError("The cell holds a spreadsheet error instead of a value.")
+    if LOST_LETTERS_PATTERN.search(cell):
+        raise InvalidCellError(
+            "Letters were replaced by question marks when the file was saved. "
+            "Save the original as CSV UTF-8 or .xlsx."
+        )
+    if isinstance(cell, DateCell) and field is not ImportField.DATE:
+        raise InvalidCellError(
+            "A spreadsheet turned this into a date or a time. "
+            "Format the column as Text and enter the value again."
+        )
+    if cell and isinstance(cell, WorkbookCell) and cell.is_shared and field in QUANTITY_FIELDS:
+        raise InvalidCellError(
+            "This cell is merged across several shipments, so it could be their total or the "
+            "value of each. Unmerge it and give each row its own value."
+        )
 
 
 def parse_identifier(text: str) -> str:

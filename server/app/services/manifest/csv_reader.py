@@ -21,6 +21,7 @@ WINDOWS_CODE_PAGES = {
         "cp932": "ja",
         "cp936": "zh",
         "cp949": "ko",
+        "cp950": "zh_HK zh_MO zh_TW",
         "cp1250": "cs hr hu pl ro sk sl sq",
         "cp1251": "be bg kk mk ru sr uk",
         "cp1253": "el",
@@ -35,15 +36,26 @@ WINDOWS_CODE_PAGES = {
 
 
 def read_csv(content: bytes, locale: Locale, mapped_headers: Collection[str]) -> Table:
-    encodings = ["utf-8", WINDOWS_CODE_PAGES.get(locale.language, "cp1252")]
-    text = UnicodeDammit(content, user_encodings=encodings).unicode_markup or ""
-    if "\x00" in text:
-        raise InvalidManifestError("This is not a CSV or .xlsx file. Save it as one of those.")
+    text = decode_text(content, locale)
     headers = {
         delimiter: find_csv_header(text, delimiter, mapped_headers) for delimiter in DELIMITERS
     }
     delimiter = max(headers, key=lambda delimiter: headers[delimiter].score)
     return build_table(headers[delimiter], read_rows(text, delimiter))
+
+
+def decode_text(content: bytes, locale: Locale) -> str:
+    language_code_page = WINDOWS_CODE_PAGES.get(locale.language, "cp1252")
+    code_page = WINDOWS_CODE_PAGES.get(f"{locale.language}_{locale.territory}", language_code_page)
+    decoded = UnicodeDammit(content, user_encodings=["utf-8", code_page])
+    text = decoded.unicode_markup or ""
+    # Any other encoding is the library's guess.
+    is_expected = decoded.original_encoding in ("utf-8", "utf-16le", "utf-16be", code_page)
+    if text and (not is_expected or "\x00" in text):
+        raise InvalidManifestError(
+            "This is not a CSV or .xlsx file that can be read. Save it as CSV UTF-8 or .xlsx."
+        )
+    return text
 
 
 def find_csv_header(text: str, delimiter: str, mapped_headers: Collection[str]) -> Header:

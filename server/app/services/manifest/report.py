@@ -1,7 +1,5 @@
 from collections import Counter
-from decimal import Decimal
 
-from app.models.enums import PaymentMode
 from app.schemas.imports import (
     ColumnMapping,
     ImportAction,
@@ -17,14 +15,6 @@ from app.services.manifest.table import Table
 
 MAX_LISTED_ROW_COUNT = 1000
 PREVIEW_ROW_COUNT = 20
-NEW_TASK_DEFAULTS = {
-    **dict.fromkeys(["lat", "lng"]),
-    "phone": "",
-    "pieces": 1,
-    "weight_kg": 0,
-    "payment_mode": PaymentMode.PREPAID,
-    "cod_amount": Decimal(0),
-}
 
 
 def list_mapping_problems(
@@ -88,7 +78,7 @@ def describe_skipped_row(planned: PlannedRow) -> ImportSkippedRow:
 def describe_preview_row(planned: PlannedRow) -> ImportPreviewRow:
     row = planned.row
     return ImportPreviewRow(
-        **NEW_TASK_DEFAULTS | {"type": row.task.type} | row.task.get_changed_columns(),
+        **row.task.get_initial_columns(),
         row_number=row.source.number,
         action=planned.action,
         agent_name=row.agent.name if row.agent else None,

@@ -31,7 +31,6 @@ ADDRESS_FIELDS = [
     ImportField.POSTAL_CODE,
 ]
 TEXT_FIELDS = {ImportField.CONSIGNEE_NAME, *ADDRESS_FIELDS} - {ImportField.POSTAL_CODE}
-QUANTITY_FIELDS = [ImportField.PIECES, ImportField.WEIGHT_KG, ImportField.COD_AMOUNT]
 MAX_REPORTED_VALUE_LENGTH = 200
 
 
@@ -54,12 +53,15 @@ class RowParser:
         self.column_indexes = {
             field: table.headers.index(header) for field, header in mapping.items() if header
         }
+        # Some programs end every row with a delimiter, which the header may lack.
+        shortest_row_length = min((len(row.cells) for row in table.rows), default=0)
+        self.max_row_length = max(len(table.headers), shortest_row_length)
         self.agents = {agent.employee_id.lower(): agent for agent in agents}
         locale = Locale.parse(hub.locale, sep="-")
         self.unit_patterns = build_unit_patterns(hub.currency, locale)
         self.decimal_separator = find_decimal_separator(
             self.strip_unit(field, text)
-            for field in QUANTITY_FIELDS
+            for field in cells.QUANTITY_FIELDS
             for text in self.list_typed_texts(field)
         )
         date_formats = find_date_formats(self.list_typed_texts(ImportField.DATE))
@@ -73,13 +75,14 @@ class RowParser:
             ImportField.PIECES: partial(self.parse_quantity, ImportField.PIECES),
             ImportField.WEIGHT_KG: partial(self.parse_quantity, ImportField.WEIGHT_KG),
             ImportField.PAYMENT_MODE: cells.parse_payment_mode,
-            ImportField.COD_AMOUNT: partial(self.parse_quantity, ImportField.COD_AMOUNT),
+            ImportField.COD_AMOUNT: self.parse_amount,
             ImportField.AGENT: self.find_agent,
             ImportField.DATE: cache(partial(parse_date, file_formats=date_formats)),
         }
 
     def parse_row(self, row: Row) -> ManifestRow | list[ImportProblem]:
-        if "".join(row.cells[len(self.table.headers) :]).strip():
+        extra_text = "".join(row.cells[len(self.table.headers) :]).strip()
+        if extra_text or len(row.cells) > self.max_row_length:
             message = "The row has more cells than the header. Put text with commas in quotes."
             return [self.build_problem(row, None, message)]
 
@@ -102,7 +105,7 @@ class RowParser:
             texts.pop(ImportField.DATE, None)
         for field, text in texts.items():
             try:
-                cells.check_spreadsheet_error(text)
+                cells.check_cell(field, self.get_cell(row, field))
                 if text:
                     values[field] = self.parsers.get(field, str)(text)
                 elif field in REQUIRED_FIELDS:
@@ -137,6 +140,12 @@ class RowParser:
 
     def parse_quantity(self, field: ImportField, text: str) -> Decimal:
         return parse_number(self.strip_unit(field, text), self.decimal_separator)
+
+    def parse_amount(self, text: str) -> Decimal:
+        """Money has two decimals, so no other cell can show that "1,250" means 1.25."""
+        number = self.strip_unit(ImportField.COD_AMOUNT, text)
+        is_in_number = self.decimal_separator is not None and self.decimal_separator in number
+        return parse_number(number, None if is_in_number else self.decimal_separator)
 
     def find_agent(self, employee_id: str) -> User:
         agent = self.agents.get(employee_id.lower())

@@ -14,7 +14,18 @@ from app.services.manifest.limits import MAX_COLUMN_COUNT, MAX_HEADER_ROW_NUMBER
 MIN_HEADER_MATCH_COUNT = 2
 
 
-class NumberCell(str):
+class WorkbookCell(str):
+    """The text of a cell about which a workbook knows more than a CSV file would."""
+
+    # The cell is merged across several filled rows.
+    is_shared = False
+
+
+class DateCell(WorkbookCell):
+    """A date or a time, in ISO 8601."""
+
+
+class NumberCell(WorkbookCell):
     """The text that a workbook's number cell displays as an identifier, and its exact value."""
 
     value: int | float

@@ -2,19 +2,28 @@ import re
 import zlib
 from collections.abc import Collection, Iterator
 from contextlib import closing
-from datetime import date
+from dataclasses import dataclass
+from datetime import date, time, timedelta
 from io import BytesIO
 from typing import Any
 from xml.etree.ElementTree import ParseError
 from zipfile import BadZipFile, ZipFile
 
-from openpyxl import load_workbook
+from openpyxl.reader.excel import ExcelReader
 from openpyxl.utils.escape import unescape
 
 from app.services.manifest.errors import InvalidManifestError
 from app.services.manifest.fields import REQUIRED_FIELDS
 from app.services.manifest.limits import MAX_COLUMN_COUNT, check_file_size, check_row_count
-from app.services.manifest.table import Header, NumberCell, Table, build_table, find_header
+from app.services.manifest.merged_cells import RowSpans, fill_row_spans, find_row_spans
+from app.services.manifest.table import (
+    DateCell,
+    Header,
+    NumberCell,
+    Table,
+    build_table,
+    find_header,
+)
 
 MAX_WORKSHEET_ROW_NUMBER = 1_048_576
 # Excel keeps 15 significant digits and replaces the rest with zeros.
@@ -32,12 +41,19 @@ UNCALCULATED_CELL_PATTERN = re.compile(
 )
 
 
+@dataclass(frozen=True, slots=True)
+class Worksheet:
+    source: Any
+    row_spans: RowSpans
+
+
 def read_xlsx(content: bytes, mapped_headers: Collection[str]) -> Table:
     try:
         check_archive(content)
-        with closing(load_workbook(BytesIO(content), read_only=True, data_only=True)) as workbook:
-            worksheets = [item for item in workbook.worksheets if item.sheet_state == "visible"]
-            worksheet, header = choose_worksheet(worksheets, mapped_headers)
+        reader = ExcelReader(BytesIO(content), read_only=True, data_only=True)
+        reader.read()
+        with closing(reader.wb):
+            worksheet, header = choose_worksheet(list_visible_worksheets(reader), mapped_headers)
             return build_table(header, read_rows(worksheet, len(header.cells)))
     except DAMAGE_ERRORS as error:
         raise InvalidManifestError(
@@ -66,7 +82,18 @@ def check_worksheet_xml(xml: bytes) -> None:
         )
 
 
-def choose_worksheet(worksheets: list[Any], mapped_headers: Collection[str]) -> tuple[Any, Header]:
+def list_visible_worksheets(reader: ExcelReader) -> list[Worksheet]:
+    xml_paths = {sheet.name: relation.target for sheet, relation in reader.parser.find_sheets()}
+    return [
+        Worksheet(source, find_row_spans(reader.archive.read(xml_paths[source.title])))
+        for source in reader.wb.worksheets
+        if source.sheet_state == "visible"
+    ]
+
+
+def choose_worksheet(
+    worksheets: list[Worksheet], mapped_headers: Collection[str]
+) -> tuple[Worksheet, Header]:
     candidates = [
         (worksheet, find_header(map(trim_row, read_rows(worksheet)), mapped_headers))
         for worksheet in worksheets
@@ -77,14 +104,14 @@ def choose_worksheet(worksheets: list[Any], mapped_headers: Collection[str]) -> 
         if header.fields.issuperset(REQUIRED_FIELDS) and has_data_rows(worksheet, header)
     ]
     if len(manifests) > 1:
-        titles = " and ".join(f'"{worksheet.title}"' for worksheet, _ in manifests)
+        titles = " and ".join(f'"{worksheet.source.title}"' for worksheet, _ in manifests)
         raise InvalidManifestError(
             f"The worksheets {titles} each hold shipments. Hide or delete all but one of them."
         )
     return max(manifests or candidates, key=lambda candidate: candidate[1].score)
 
 
-def has_data_rows(worksheet: Any, header: Header) -> bool:
+def has_data_rows(worksheet: Worksheet, header: Header) -> bool:
     rows = enumerate(read_rows(worksheet, len(header.cells)), start=1)
     return any(number > header.row_number and any(cells) for number, cells in rows)
 
@@ -93,7 +120,11 @@ def trim_row(cells: list[str]) -> list[str]:
     return cells[: max((index + 1 for index, cell in enumerate(cells) if cell), default=0)]
 
 
-def read_rows(worksheet: Any, column_count: int = MAX_COLUMN_COUNT) -> Iterator[list[str]]:
+def read_rows(worksheet: Worksheet, column_count: int = MAX_COLUMN_COUNT) -> Iterator[list[str]]:
+    return fill_row_spans(read_stored_rows(worksheet.source, column_count), worksheet.row_spans)
+
+
+def read_stored_rows(worksheet: Any, column_count: int) -> Iterator[list[str]]:
     # Some programs declare a smaller range than they write, and openpyxl would stop at its end.
     worksheet.reset_dimensions()
     for row_number, row in enumerate(worksheet.iter_rows(max_col=column_count or 1), start=1):
@@ -108,7 +139,9 @@ def format_cell(cell: Any) -> str:
         # An escape such as `_xD800_` yields a lone surrogate, which JSON cannot carry.
         return unescape(value).encode(errors="replace").decode() if "_x" in value else value
     if isinstance(value, date):
-        return f"{value:%Y-%m-%d}"
+        return DateCell(f"{value:%Y-%m-%d}")
+    if isinstance(value, time | timedelta):
+        return DateCell(value)
     if type(value) in (int, float):
         number_cell = NumberCell(format_number(value, cell.number_format or ""))
         number_cell.value = value

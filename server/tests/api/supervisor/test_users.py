@@ -19,6 +19,13 @@ def test_creates_an_agent_without_email_who_can_sign_in(api, client):
     assert sign_in(client, "BLR-0200").json()["user"]["id"] == response.json()["id"]
 
 
+@pytest.mark.parametrize("email", ["divya@courier.local", "divya@courier.test"])
+def test_email_of_a_private_domain_signs_in(api, client, email):
+    api.post("/users", **NEW_USER, email=email)
+
+    assert sign_in(client, email).status_code == 200
+
+
 def test_refuses_an_employee_id_that_differs_only_in_case(api, agent):
     response = api.post("/users", **NEW_USER | {"employeeId": "blr-0142"})
 

@@ -71,13 +71,18 @@ def test_reads_the_same_values_however_the_file_is_saved(preview_file, form):
     ]
 
 
-def test_reads_the_windows_code_page_of_the_hubs_language(preview_file, factory, hub):
-    hub.locale = "ru-RU"
+@pytest.mark.parametrize(
+    ("locale", "encoding", "name"), [("ru-RU", "cp1251", "Анна"), ("zh-TW", "cp950", "陳美玲")]
+)
+def test_reads_the_windows_code_page_of_the_hubs_locale(
+    preview_file, factory, hub, locale, encoding, name
+):
+    hub.locale = locale
     factory.save(hub)
 
-    report = preview_file(encode_csv(build_grid(build_row(Name="Анна")), encoding="cp1251"))
+    report = preview_file(encode_csv(build_grid(build_row(Name=name)), encoding=encoding))
 
-    assert report["preview"][0]["consigneeName"] == "Анна"
+    assert report["preview"][0]["consigneeName"] == name
 
 
 @pytest.mark.parametrize("file_format", ["csv", "xlsx"])
@@ -128,6 +133,23 @@ def test_refuses_a_row_that_an_unquoted_comma_shifted(preview_file):
     assert list_errors(report) == [(2, None, None)]
 
 
+def test_refuses_a_shifted_row_whose_last_cell_is_empty(preview_file):
+    content = b"AWB,Name,Address,COD,Pieces\nDS01,Meera,HAL,1,250,\nDS02,Arjun,HSR,500,\n"
+
+    assert list_errors(preview_file(content)) == [(2, None, None)]
+
+
+def test_accepts_a_delimiter_at_the_end_of_every_row(preview_file):
+    assert preview_file(b"AWB,Name,Address\nDS01,Meera,HAL,\nDS02,Arjun,HSR,\n")["errors"] == []
+
+
+@pytest.mark.parametrize("header", ["AWB", "Address"])
+def test_refuses_text_that_a_spreadsheet_turned_into_a_date(preview_file, header):
+    report = preview_file(build_xlsx(build_row() | {header: date(2027, 2, 14)}))
+
+    assert list_errors(report) == [(2, header, "2027-02-14")]
+
+
 def build_two_manifests():
     workbook = build_workbook(GRID)
     workbook.copy_worksheet(workbook.active)
@@ -138,6 +160,7 @@ UNREADABLE_FILES = {
     "is empty": b"",
     "Row 2 has a quotation mark": b'AWB,Name,Address\nDS01,"Meera,HAL\nDS02,Arjun,HSR\n',
     "is not a CSV": b"\x89PNG\r\n\x1a\n\x00\x00",
+    "Save it as CSV UTF-8": encode_csv(build_grid(build_row(Name="山田　花子")), encoding="cp932"),
     "is an .xls file": b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1",
     "is damaged": build_xlsx(build_row())[:-200],
     "cell D2 has no saved result": build_xlsx(build_row(COD="=250*2")),

@@ -49,6 +49,8 @@ def test_reads_a_value(preview_file, header, text, field, expected):
         ("AWB", "12345678.0", "formatted this as a quantity"),
         ("AWB", "D1", "4 to 40"),
         ("Name", "#N/A", "spreadsheet error"),
+        ("Name", "???? ????", "question marks"),
+        ("Address", "Stra\ufffde 1", "question marks"),
         ("Name", "x" * 101, "longer than 100"),
         ("Address", "", "Address is empty"),
         ("Phone", "9.19E+11", "scientific notation"),
@@ -88,6 +90,12 @@ def test_refuses_a_value_with_its_row_column_and_cause(preview_file, header, tex
 )
 def test_other_rows_settle_an_ambiguous_value(preview_file, header, texts, field, expected):
     assert preview_file(build_column(header, *texts))["preview"][0][field] == expected
+
+
+def test_amount_with_three_digits_after_the_decimal_separator_stays_ambiguous(preview_file):
+    report = preview_file(build_csv(build_row(Weight="1,5", COD="1,250")))
+
+    assert list_errors(report) == [(2, "COD", "1,250")]
 
 
 def test_contradicting_rows_settle_nothing(preview_file):

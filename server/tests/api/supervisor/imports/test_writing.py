@@ -79,6 +79,17 @@ def test_skip_invalid_rows_writes_the_valid_ones(api, import_file):
     assert api.list_values("/tasks", "awb") == ["DS01"]
 
 
+def test_skip_invalid_rows_is_also_a_form_field(api):
+    response = api.client.post(
+        "/supervisor/imports",
+        files={"file": build_csv(build_row("DS01"), build_row("DS02", Name=""))},
+        data={"skipInvalidRows": "true"},
+        headers=api.headers,
+    )
+
+    assert response.json()["createdCount"] == 1
+
+
 def test_agent_column_assigns_to_the_sheet_of_the_hubs_today(client, import_file, agent_headers):
     import_file(build_csv(build_row("DS01", Agent="blr-0142"), build_row("DS02")))
 
