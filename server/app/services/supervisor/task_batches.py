@@ -6,6 +6,7 @@ from typing import Any
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.core.context import AppContext
 from app.core.events import Event, EventType, publish_after_commit
 from app.crud.expressions import match_any
 from app.crud.locks import lock_tasks
@@ -35,13 +36,13 @@ class TaskBatch:
     skipped: list[SkippedTask] = field(default_factory=list)
 
 
-async def create_tasks(
-    session: AsyncSession, actor: Principal, request: TaskBatchRequest
-) -> TaskBatchResponse:
-    batch = await save_tasks(session, actor, request.tasks, request.update_existing)
-    await session.commit()
+async def create_tasks(context: AppContext, actor: Principal, request: TaskBatchRequest) -> str:
+    """Returns a `TaskBatchResponse` as JSON, which crosses a process boundary without any work."""
+    async with context.create_session() as session:
+        batch = await save_tasks(session, actor, request.tasks, request.update_existing)
+        await session.commit()
     items = [build_response(SavedTask, task, result=result) for task, result in batch.saved]
-    return TaskBatchResponse(items=items, skipped=batch.skipped)
+    return TaskBatchResponse(items=items, skipped=batch.skipped).model_dump_json()
 
 
 async def save_tasks(
@@ -83,7 +84,7 @@ async def save_tasks(
 
 
 def get_updated_columns(task: Task, item: TaskInput) -> dict[str, Any]:
-    # The coordinates of the previous address would send the agent to the wrong place.
+    # The coordinates of the previous address would send the agent to the wrong position.
     cleared_columns = {"lat": None, "lng": None} if item.address != task.address else {}
     return cleared_columns | item.get_changed_columns()
 

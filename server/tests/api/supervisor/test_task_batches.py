@@ -2,6 +2,7 @@ import pytest
 
 from app.models import Task
 from app.schemas.supervisor.task_inputs import MAX_BATCH_SIZE
+from app.services.supervisor import task_batches
 from tests.support.supervisor_client import build_task_input, get_error, list_notified_agents
 
 
@@ -82,6 +83,13 @@ def test_returns_the_largest_batch_in_request_order(api):
     items = api.post("/tasks", tasks=tasks).json()["items"]
 
     assert [item["awb"] for item in items] == awbs
+
+
+def test_large_batch_is_saved_outside_the_api_process(api, monkeypatch):
+    monkeypatch.delattr(task_batches, "save_tasks")
+    tasks = [build_task_input(awb=f"DS{number:08}") for number in range(3000)]
+
+    assert api.post("/tasks", tasks=tasks).status_code == 201
 
 
 def test_refuses_a_batch_over_the_limit(api):
