@@ -9,8 +9,12 @@ def get_now() -> datetime:
     return datetime.now(UTC)
 
 
+def get_local_date(moment: datetime, time_zone: str) -> date:
+    return moment.astimezone(ZoneInfo(time_zone)).date()
+
+
 def get_today(time_zone: str) -> date:
-    return datetime.now(ZoneInfo(time_zone)).date()
+    return get_local_date(get_now(), time_zone)
 
 
 def get_day_bounds(day: date, time_zone: str) -> tuple[datetime, datetime]:

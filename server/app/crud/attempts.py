@@ -15,6 +15,7 @@ from app.schemas.attempts import AttemptRequest
 
 
 class LockedTask(NamedTuple):
+    hub_id: str
     run_sheet_id: UUID | None
     type: TaskType
     status: TaskStatus

@@ -9,7 +9,20 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import JSON, ColumnElement, Select, Text, and_, bindparam, cast, func, select
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    Select,
+    Text,
+    Uuid,
+    and_,
+    bindparam,
+    case,
+    cast,
+    func,
+    select,
+)
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from app.models import Attempt, Base, RunSheet, Task
@@ -36,8 +49,15 @@ def build_json_array(rows: Select[Any]) -> ColumnElement[Any]:
     return func.to_json(func.array(elements), type_=JSON)
 
 
+# An agent who knew another's media id could upload under it first, and so block the real file.
+IS_OWN_ATTEMPT = Attempt.agent_id == bindparam("agent_id")
+OWN_MEDIA_IDS = {
+    "signature_media_id": case((IS_OWN_ATTEMPT, Attempt.signature_media_id)),
+    "pod_media_id": case((IS_OWN_ATTEMPT, Attempt.pod_media_id)),
+    "photo_media_ids": case((IS_OWN_ATTEMPT, Attempt.photo_media_ids), else_=array([], type_=Uuid)),
+}
 TASK_ATTEMPTS = (
-    select_fields(AttemptResponse, Attempt)
+    select_fields(AttemptResponse, Attempt, **OWN_MEDIA_IDS)
     .where(Attempt.task_id == Task.id, Attempt.hub_id == Task.hub_id)
     .order_by(Attempt.received_at, Attempt.id)
     .correlate(Task)
@@ -78,6 +98,6 @@ async def render_run_sheets(connection: AsyncConnection, agent_id: UUID, sheet_d
     return result.scalar_one()
 
 
-async def get_task_response(session: AsyncSession, task_id: UUID) -> TaskResponse:
-    result = await session.execute(TASKS.where(Task.id == task_id))
+async def get_task_response(session: AsyncSession, agent_id: UUID, task_id: UUID) -> TaskResponse:
+    result = await session.execute(TASKS.where(Task.id == task_id), {"agent_id": agent_id})
     return TaskResponse.model_validate(result.mappings().one())

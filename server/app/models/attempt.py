@@ -46,8 +46,9 @@ class Attempt(Base):
     # `now()` would precede the wait for the task's lock, and so a closing that won the lock.
     received_at: Mapped[datetime] = mapped_column(server_default=func.statement_timestamp())
 
-    # These two are the first response, which a replay repeats. They never change.
+    # The status in the first response, which a replay repeats.
     response_task_status: Mapped[TaskStatus]
+    # Fixed at receipt, except that verifying the task may add COD_MISMATCH.
     review_reasons: Mapped[list[ReviewReason]] = mapped_column(
         ARRAY(Enum(ReviewReason)), default=list
     )

@@ -7,7 +7,7 @@ from app.core.events import Event, EventType
 from app.crud import attempts
 from app.crud.attempts import LockedTask
 from app.models import SheetClaim, SheetMembership
-from app.models.enums import Outcome, TaskType
+from app.models.enums import Outcome, ReviewReason, TaskType
 from app.schemas.attempts import AttemptRequest, AttemptResult
 from app.services.attempt_rules import Placement, decide_attempt
 from app.services.idempotency import Receipt
@@ -21,7 +21,7 @@ async def record_attempt(
         task = await attempts.lock_attempted_task(
             connection, request.task_id, request.run_sheet_id, agent.id
         )
-        placement = await find_placement(connection, request, task) if task else None
+        placement = await find_placement(connection, agent, request, task) if task else None
         if task is None or placement is None:
             return await replay_attempt(connection, agent, request)
 
@@ -37,7 +37,7 @@ async def record_attempt(
             is_cash_voided=False,
         )
         if not await attempts.insert_attempt(
-            connection, columns, should_update_task=placement is not Placement.CLAIM_REJECTED
+            connection, columns, should_update_task=not placement.is_rejected
         ):
             return await replay_attempt(connection, agent, request)
         events = await build_events(connection, agent, request, task, placement)
@@ -51,7 +51,7 @@ async def record_attempt(
 
 
 async def find_placement(
-    connection: AsyncConnection, request: AttemptRequest, task: LockedTask
+    connection: AsyncConnection, agent: Principal, request: AttemptRequest, task: LockedTask
 ) -> Placement | None:
     """Returns None when the task has never been on the sheet, nor been claimed for it."""
     if task.run_sheet_id == request.run_sheet_id:
@@ -60,7 +60,7 @@ async def find_placement(
     if await attempts.has_sheet_record(connection, SheetMembership, *ids):
         return Placement.ON_OTHER_SHEET if task.run_sheet_id else Placement.UNASSIGNED
     if await attempts.has_sheet_record(connection, SheetClaim, *ids):
-        return Placement.CLAIM_REJECTED
+        return Placement.CLAIM_REJECTED if task.hub_id == agent.hub_id else Placement.IN_OTHER_HUB
     return None
 
 
@@ -84,9 +84,16 @@ async def replay_attempt(
     result = AttemptResult(
         id=request.id,
         task_status=stored["response_task_status"],
-        review_reasons=stored["review_reasons"],
+        review_reasons=list_first_review_reasons(stored["review_reasons"]),
     )
     return Receipt(result, is_replay=True)
+
+
+def list_first_review_reasons(reasons: list[ReviewReason]) -> list[ReviewReason]:
+    """An unverified task has no amount, so its COD_MISMATCH dates from the later verification."""
+    if ReviewReason.UNVERIFIED_AWB in reasons:
+        return [reason for reason in reasons if reason is not ReviewReason.COD_MISMATCH]
+    return reasons
 
 
 async def build_events(

@@ -12,6 +12,7 @@ from fastapi_mail import FastMail, MessageSchema, MessageType
 from fastapi_mail.errors import ConnectionErrors
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.core.clock import get_local_date
 from app.core.context import AppContext
 from app.core.formatting import format_amount, format_date, format_local_time
 from app.core.mail import MailSettings, create_mailer
@@ -45,7 +46,7 @@ async def send_due_summaries(context: AppContext, settings: MailSettings, now: d
 
 def list_due_times(time_zone: str, summary_time: time, now: datetime) -> list[datetime]:
     zone = ZoneInfo(time_zone)
-    today = now.astimezone(zone).date()
+    today = get_local_date(now, time_zone)
     days = (today - timedelta(days=age) for age in range(CATCH_UP_DAYS, -1, -1))
     return [due_at for day in days if (due_at := datetime.combine(day, summary_time, zone)) <= now]
 

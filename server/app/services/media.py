@@ -45,7 +45,11 @@ async def store_media(
         )
     digest = sha256(content).hexdigest()
     if stored := await find_referenced_media(context, agent, request):
-        return replay_upload(agent, request, digest, stored)
+        receipt = replay_upload(agent, request, digest, stored)
+        # The phone deletes its copy after this response, so the row alone is not enough.
+        if not await has_file(context, stored["remote_key"]):
+            await write_file(context, stored["remote_key"], content)
+        return receipt
 
     image_format = await detect_image_format(content)
     # With the digest in the name, a concurrent upload of other bytes cannot replace the file.
@@ -97,6 +101,11 @@ def replay_upload(
     return Receipt(MediaUploadResult.model_validate(stored), is_replay=True)
 
 
+async def has_file(context: AppContext, remote_key: str) -> bool:
+    path = get_media_path(context.settings.media_directory, remote_key)
+    return await aiofiles.os.path.isfile(path)
+
+
 async def write_file(context: AppContext, remote_key: str, content: bytes) -> None:
     try:
         await write_media_file(context.settings.media_directory, remote_key, content)
@@ -110,10 +119,10 @@ async def get_media_file(context: AppContext, user: Principal, media_id: UUID) -
         stored = await media.find_media(connection, media_id)
     if stored is None or not can_read_media(user, stored):
         raise NotFoundError(f"media id={media_id} does not exist")
-    path = get_media_path(context.settings.media_directory, stored["remote_key"])
-    if not await aiofiles.os.path.isfile(path):
+    if not await has_file(context, stored["remote_key"]):
         logger.error("media_file_missing", remote_key=stored["remote_key"])
         raise ServiceUnavailableError("media storage is unavailable")
+    path = get_media_path(context.settings.media_directory, stored["remote_key"])
     return MediaFile(path, stored["content_type"])
 
 

@@ -1,9 +1,9 @@
 from datetime import date, datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.core.clock import get_local_date
 from app.core.context import AppContext
 from app.crud.expressions import match_any
 from app.crud.hubs import list_hubs
@@ -22,7 +22,7 @@ async def assign_due_reattempts(context: AppContext, now: datetime) -> int:
         hubs = await list_hubs(session)
     task_count = 0
     for hub in hubs:
-        today = now.astimezone(ZoneInfo(hub.time_zone)).date()
+        today = get_local_date(now, hub.time_zone)
         async with context.create_session() as session:
             due_task_ids = await list_due_task_ids(session, hub.id, today)
             for agent_id, task_ids in due_task_ids.items():

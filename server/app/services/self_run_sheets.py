@@ -1,12 +1,11 @@
 from collections.abc import Collection
 from datetime import date, datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.core.clock import get_now
+from app.core.clock import get_local_date, get_now
 from app.core.errors import IdReusedError
 from app.crud import claims
 from app.crud.locks import lock_tasks
@@ -60,7 +59,7 @@ def resolve_sheet_date(
     request: SelfRunSheetRequest, agent: Principal, received_at: datetime
 ) -> date:
     """A future date comes from a wrong phone clock, and would hide the sheet from downloads."""
-    return min(request.date, received_at.astimezone(ZoneInfo(agent.time_zone)).date())
+    return min(request.date, get_local_date(received_at, agent.time_zone))
 
 
 async def claim_tasks(
@@ -127,6 +126,6 @@ async def look_up_task(session: AsyncSession, agent: Principal, awb: str) -> Tas
     statuses = await decide_claims(session, agent, tasks)
     for task in tasks:
         if statuses[task.id] is ClaimStatus.LINKED:
-            task_response = await get_task_response(session, task.id)
+            task_response = await get_task_response(session, agent.id, task.id)
             return TaskLookupResponse(claim_status=ClaimStatus.LINKED, task=task_response)
     return TaskLookupResponse(claim_status=statuses[tasks[0].id], task=None)

@@ -144,3 +144,12 @@ def test_20_concurrent_replays_store_one_file(attempt, upload, download, agent_h
 
     assert sorted(response.status_code for response in responses) == [200] * 19 + [201]
     assert download(agent_headers).content == build_image()
+
+
+def test_replay_writes_a_file_that_is_missing_from_the_disk(
+    settings, attempt, upload, download, agent_headers
+):
+    (settings.media_directory / upload(attempt).json()["remoteKey"]).unlink()
+
+    assert upload(attempt).status_code == 200
+    assert download(agent_headers).content == build_image()

@@ -87,6 +87,22 @@ def test_attempt_on_a_withdrawn_task_is_detached(factory, sheet, download, reass
     ]
 
 
+def test_only_the_agents_own_attempts_name_their_media(factory, other_agent, sheet, download):
+    task = factory.create_task(sheet)
+    other_sheet = factory.create_sheet(other_agent)
+    factory.create_attempt(task, other_sheet, outcome="FAILED")
+    factory.create_attempt(task, other_sheet)
+    own_attempt = factory.create_attempt(task, is_applied=False)
+
+    attempts = download().json()["runSheets"][0]["tasks"][0]["attempts"]
+
+    assert [(row["signatureMediaId"], row["photoMediaIds"]) for row in attempts] == [
+        (None, []),
+        (None, []),
+        (str(own_attempt.signature_media_id), []),
+    ]
+
+
 def test_unchanged_sheets_answer_304(factory, sheet, download):
     factory.create_task(sheet)
 

@@ -58,8 +58,5 @@ def describe_media(attempt: Attempt, media_owners: Mapping[UUID, UUID]) -> list[
 
 
 def get_distance_from_address(attempt: Attempt, task: Task) -> int | None:
-    if task.hub_id != attempt.hub_id:
-        return None
-    if attempt.lat is None or attempt.lng is None or task.lat is None or task.lng is None:
-        return None
-    return round(compute_distance_m((attempt.lat, attempt.lng), (task.lat, task.lng)))
+    distance_m = compute_distance_m(attempt, task) if task.hub_id == attempt.hub_id else None
+    return None if distance_m is None else round(distance_m)

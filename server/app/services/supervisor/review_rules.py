@@ -32,7 +32,7 @@ def get_losing_attempts(
 def can_accept(attempt: Attempt, task: Task, winner: Attempt | None) -> bool:
     if ReviewReason.CONFLICT not in attempt.review_reasons or task.hub_id != attempt.hub_id:
         return False
-    # Without a winner the task is open again, and an old failure must not cancel the new try.
+    # Without a winner the task is open again, and an old failure must not cancel that assignment.
     return winner is not None or attempt.outcome is Outcome.DONE
 
 

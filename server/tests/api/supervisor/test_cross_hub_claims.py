@@ -46,3 +46,9 @@ def test_hub_of_the_task_does_not_see_the_attempt(create_supervisor_client, fact
 
     assert foreign_api.get_task(claim.task)["attempts"] == []
     assert foreign_api.get_json("/reviews")["items"] == []
+
+
+def test_review_reasons_reveal_neither_amount_nor_position_of_the_task(claim, post_as_agent):
+    attempt = build_attempt(claim.task, runSheetId=claim.sheet_id, codCollected="1", lat=0, lng=0)
+
+    assert post_as_agent("/attempts", attempt).json()["reviewReasons"] == ["CONFLICT"]

@@ -121,7 +121,7 @@ def test_accepted_failure_on_a_closed_sheet_becomes_unassigned(api, create_clash
     assert (task["status"], task["runSheetId"]) == ("FAILED", None)
 
 
-def test_old_failure_cannot_cancel_a_new_try(api, create_clash, other_agent):
+def test_old_failure_cannot_cancel_a_new_assignment(api, create_clash, other_agent):
     clash = create_clash(build_failed_attempt, build_failed_attempt)
     api.assign_tasks(other_agent, clash.task)
 
