@@ -19,11 +19,23 @@ from app import models
 from app.core.clock import get_now, get_today
 from app.core.media_storage import get_media_path
 from app.core.security import password_context
-from app.models.enums import MediaKind, Outcome, RunSheetSource, RunSheetStatus, TaskStatus
+from app.models.enums import (
+    MediaKind,
+    Outcome,
+    ReviewReason,
+    RunSheetSource,
+    RunSheetStatus,
+    TaskStatus,
+)
 
 DEMO_PATH = Path(__file__).resolve().parents[1] / "demo" / "hub.json"
 SHIFT_START = time(7, 45)
 PINGS_PER_LEG = 2
+CLASH_AWB = "DS48202680"
+CLASH_AGENT = "BLR-0147"
+DISTANT_AWB = "DS48202797"
+# About 780 m.
+DISTANT_LAT_OFFSET = 0.007
 
 
 def convert_keys(record: dict[str, Any]) -> dict[str, Any]:
@@ -71,6 +83,7 @@ class DemoLoader:
         for (employee_id, days_ago), sheet in self.sheets.items():
             if days_ago == 0:
                 self.add_pings(self.users[employee_id], sheet)
+        self.add_reviews()
 
     def save(self, row: Any) -> Any:
         self.session.add(row)
@@ -133,7 +146,25 @@ class DemoLoader:
         for attempt in attempts:
             self.add_attempt(task, employee_id, attempt)
 
-    def add_attempt(self, task: models.Task, employee_id: str, record: dict[str, Any]) -> None:
+    def add_reviews(self) -> None:
+        """Adds a second delivery of one COD parcel, and moves one delivery off its address."""
+        task = self.get_task(CLASH_AWB)
+        record = {"outcome": Outcome.DONE, "receiver_name": "Lokesh M", "relation": "SECURITY"}
+        clash = self.add_attempt(task, CLASH_AGENT, record | {"days_ago": 0, "time": "08:55"})
+        clash.is_applied = False
+        clash.review_reasons = [ReviewReason.CONFLICT]
+
+        statement = select(models.Attempt).filter_by(task_id=self.get_task(DISTANT_AWB).id)
+        distant_attempt = self.session.scalars(statement).one()
+        distant_attempt.lat += DISTANT_LAT_OFFSET
+        distant_attempt.review_reasons = [ReviewReason.OUTSIDE_GEOFENCE]
+
+    def get_task(self, awb: str) -> models.Task:
+        return self.session.scalars(select(models.Task).filter_by(awb=awb)).one()
+
+    def add_attempt(
+        self, task: models.Task, employee_id: str, record: dict[str, Any]
+    ) -> models.Attempt:
         days_ago = record.pop("days_ago")
         captured_at = self.get_timestamp(days_ago, time.fromisoformat(record.pop("time")))
         sheet = self.get_sheet(employee_id, days_ago)
@@ -161,6 +192,7 @@ class DemoLoader:
         if days_ago == 0:
             task.status = TaskStatus(record["outcome"])
         self.add_media(self.save(attempt), media_id, task.awb)
+        return attempt
 
     def add_media(self, attempt: models.Attempt, media_id: UUID, awb: str) -> None:
         if attempt.receiver_name:
@@ -169,7 +201,7 @@ class DemoLoader:
         else:
             kind, image_format = MediaKind.FAIL_PHOTO, "jpeg"
             content = draw_door_photo(awb)
-        remote_key = f"demo/{awb}-{attempt.outcome}.{image_format}"
+        remote_key = f"demo/{media_id}.{image_format}"
         path = get_media_path(self.media_directory, remote_key)
         path.parent.mkdir(parents=True, exist_ok=True)
         path.write_bytes(content)
