@@ -51,9 +51,7 @@ async def run_service_in_process(
 
 @asynccontextmanager
 async def preload_service(service: Callable[..., object]) -> AsyncIterator[None]:
-    """Starts a child process in the background, which spares the first request its start-up."""
+    """Starts a child process with the API, which spares the first request its start-up."""
     # To unpickle `service`, the child imports its module and that module's libraries.
-    loader = asyncio.create_task(to_process.run_sync(callable, service, limiter=process_limiter))
+    await to_process.run_sync(callable, service, limiter=process_limiter)
     yield
-    loader.cancel()
-    await asyncio.wait([loader])
