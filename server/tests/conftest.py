@@ -131,10 +131,10 @@ def count_rows(session):
 def reassign_task(context, run_async):
     """`reassign_task(task, target_sheet)` moves a task as a job would; None unassigns it."""
 
-    async def reassign(task, target_sheet):
+    async def move_task(task, target_sheet):
         async with context.create_session() as session:
             tasks = await lock_tasks(session, Task.id == task.id)
             await move_tasks(session, tasks, target_sheet, actor_id=None)
             await session.commit()
 
-    return partial(run_async, reassign)
+    return partial(run_async, move_task)

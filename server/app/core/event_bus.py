@@ -39,6 +39,7 @@ class RedisEventBus:
         self._has_pending_events = asyncio.Event()
 
     def publish(self, event: Event) -> None:
+        """Never blocks and never raises; delivery is best effort."""
         self._pending_events.append(event)
         self._has_pending_events.set()
 

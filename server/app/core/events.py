@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 from enum import StrEnum
-from typing import Protocol
 from uuid import UUID
 
 from sqlalchemy.event import listens_for
@@ -34,11 +33,6 @@ class Event:
     task_id: UUID | None = None
     attempt_id: UUID | None = None
     media_id: UUID | None = None
-
-
-class EventPublisher(Protocol):
-    def publish(self, event: Event) -> None:
-        """Never blocks and never raises; delivery is best effort."""
 
 
 def publish_after_commit(session: AsyncSession, event: Event) -> None:

@@ -8,7 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.crud.expressions import match_any
 from app.models import RunSheet, SheetClaim, Task
-from app.models.enums import ClaimStatus, RunSheetSource, RunSheetStatus, TaskStatus, TaskType
+from app.models.enums import ClaimStatus, RunSheetSource, TaskStatus, TaskType
+from app.models.run_sheet import IS_OPEN_SHEET
 from app.schemas.run_sheets import ClaimRequest
 
 
@@ -49,7 +50,7 @@ async def list_sheet_ids_held_by_others(
     statement = select(RunSheet.id).where(
         match_any(RunSheet.id, {task.run_sheet_id for task in tasks}),
         RunSheet.agent_id != agent_id,
-        RunSheet.status == RunSheetStatus.OPEN,
+        IS_OPEN_SHEET,
     )
     return set(await session.scalars(statement))
 

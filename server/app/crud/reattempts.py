@@ -12,7 +12,7 @@ from app.models.enums import Role, TaskStatus
 async def list_due_task_ids(
     session: AsyncSession, hub_id: str, today: date, *criteria: ColumnElement[bool]
 ) -> defaultdict[UUID, list[UUID]]:
-    """Maps each active agent's id to the FAILED tasks that they promised by `today`."""
+    """Maps each active agent's id to the FAILED tasks whose `reattempt_date` is at most `today`."""
     last_attempt = (
         select(Attempt.agent_id, Attempt.reattempt_date)
         .where(Attempt.task_id == Task.id, Attempt.is_applied)

@@ -26,7 +26,7 @@ from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from app.models import Attempt, Base, RunSheet, Task
-from app.models.enums import RunSheetStatus
+from app.models.run_sheet import IS_OPEN_SHEET
 from app.schemas.attempts import AttemptResponse
 from app.schemas.base import Schema
 from app.schemas.run_sheets import DetachedAttemptResponse, RunSheetResponse
@@ -84,7 +84,7 @@ SHEETS = (
     .where(
         RunSheet.agent_id == bindparam("agent_id"),
         (RunSheet.date == bindparam("date"))
-        | and_(RunSheet.date < bindparam("date"), RunSheet.status == RunSheetStatus.OPEN),
+        | and_(RunSheet.date < bindparam("date"), IS_OPEN_SHEET),
     )
     .order_by(RunSheet.date, RunSheet.created_at, RunSheet.id)
 )

@@ -33,9 +33,8 @@ class RunSheet(Base):
     closing_note: Mapped[str | None]
 
 
-IS_OPEN_ASSIGNED_SHEET = and_(
-    RunSheet.source == RunSheetSource.ASSIGNED, RunSheet.status == RunSheetStatus.OPEN
-)
+IS_OPEN_SHEET = RunSheet.status == RunSheetStatus.OPEN
+IS_OPEN_ASSIGNED_SHEET = and_(RunSheet.source == RunSheetSource.ASSIGNED, IS_OPEN_SHEET)
 
 Index(
     "uq_run_sheets_open_assigned",

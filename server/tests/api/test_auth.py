@@ -19,7 +19,7 @@ def sign_in(client):
 
 
 @pytest.fixture
-def refresh(client):
+def refresh_session(client):
     return lambda headers: client.post("/auth/refresh", headers=headers)
 
 
@@ -78,41 +78,43 @@ def test_wrong_password_does_not_reveal_an_inactive_account(factory, hub, sign_i
     assert sign_in(factory.create_agent(hub, active=False).employee_id, "wrong").status_code == 401
 
 
-def test_refresh_returns_a_working_token(agent_headers, refresh):
-    token = refresh(agent_headers).json()["token"]
+def test_refresh_returns_a_working_token(agent_headers, refresh_session):
+    token = refresh_session(agent_headers).json()["token"]
 
-    assert refresh(build_headers(token)).status_code == 200
+    assert refresh_session(build_headers(token)).status_code == 200
 
 
-def test_token_that_worked_is_refused_after_72_hours(agent_headers, refresh, monkeypatch):
-    assert refresh(agent_headers).status_code == 200
+def test_token_that_worked_is_refused_after_72_hours(agent_headers, refresh_session, monkeypatch):
+    assert refresh_session(agent_headers).status_code == 200
 
     monkeypatch.setattr(security, "get_now", lambda: get_now() + timedelta(hours=72))
 
-    assert refresh(agent_headers).status_code == 401
+    assert refresh_session(agent_headers).status_code == 401
 
 
 @pytest.mark.parametrize(
     ("key", "algorithm"), [(jwt.Key.load("x" * 32, "HS256"), "HS256"), (None, "none")]
 )
-def test_token_without_the_servers_signature_is_refused(agent, refresh, key, algorithm):
+def test_token_without_the_servers_signature_is_refused(agent, refresh_session, key, algorithm):
     claims = {"sub": str(agent.id), "ver": 0, "exp": get_now() + timedelta(hours=1)}
 
-    assert refresh(build_headers(jwt.encode(claims, key, algorithm))).status_code == 401
+    assert refresh_session(build_headers(jwt.encode(claims, key, algorithm))).status_code == 401
 
 
-def test_deactivation_takes_effect_at_the_next_request(factory, agent, agent_headers, refresh):
+def test_deactivation_takes_effect_at_the_next_request(
+    factory, agent, agent_headers, refresh_session
+):
     agent.active = False
     factory.save(agent)
 
-    assert refresh(agent_headers).status_code == 401
+    assert refresh_session(agent_headers).status_code == 401
 
 
-def test_password_change_revokes_earlier_tokens(agent_headers, change_password, refresh):
+def test_password_change_revokes_earlier_tokens(agent_headers, change_password, refresh_session):
     token = change_password(PASSWORD, NEW_PASSWORD).json()["token"]
 
-    assert refresh(agent_headers).status_code == 401
-    assert refresh(build_headers(token)).status_code == 200
+    assert refresh_session(agent_headers).status_code == 401
+    assert refresh_session(build_headers(token)).status_code == 200
 
 
 def test_every_character_of_a_long_password_counts(agent, change_password, sign_in):

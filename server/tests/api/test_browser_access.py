@@ -13,11 +13,11 @@ def create_client(settings, tmp_path):
     directory.mkdir()
     (directory / "index.html").write_text("<title>Doorstamp</title>")
 
-    def create(**overrides):
+    def build_client(**overrides):
         values = dict(settings, backoffice_directory=directory, **overrides)
         return TestClient(create_app(Settings(**values)), headers={"Accept": "text/html"})
 
-    return create
+    return build_client
 
 
 def get_policy(response):

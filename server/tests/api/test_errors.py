@@ -34,10 +34,10 @@ def test_supervisor_may_not_use_agent_routes(client, supervisor_headers):
 
 
 def test_unhandled_exception_answers_500_with_only_the_request_id(post_as_agent, monkeypatch):
-    async def fail(*arguments):
+    async def raise_error(*arguments):
         raise ValueError("Meera Nair")
 
-    monkeypatch.setattr(pings, "record_pings", fail)
+    monkeypatch.setattr(pings, "record_pings", raise_error)
 
     response = post_as_agent("/pings", {"pings": [build_ping()]})
 

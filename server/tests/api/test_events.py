@@ -16,7 +16,7 @@ def open_socket(client):
 
 
 @pytest.fixture
-def subscribe(factory, open_socket):
+def open_subscription(factory, open_socket):
     def subscribe_user(user):
         socket = open_socket()
         socket.send_json({"token": factory.create_token(user)})
@@ -56,9 +56,9 @@ def test_silent_socket_is_closed(open_socket, monkeypatch):
 
 
 def test_agent_hears_only_of_changes_that_others_make_to_their_work(
-    factory, hub, agent, other_agent, sheet, subscribe, post_as_agent, reassign_task
+    factory, hub, agent, other_agent, sheet, open_subscription, post_as_agent, reassign_task
 ):
-    socket = subscribe(agent)
+    socket = open_subscription(agent)
     post_as_agent("/attempts", build_attempt(factory.create_task(sheet)))
     reassign_task(factory.create_task(hub), factory.create_sheet(other_agent))
 
@@ -72,9 +72,9 @@ def test_agent_hears_only_of_changes_that_others_make_to_their_work(
 
 
 def test_supervisor_hears_of_pings_attempts_and_media(
-    client, factory, supervisor, sheet, agent_headers, subscribe, post_as_agent
+    client, factory, supervisor, sheet, agent_headers, open_subscription, post_as_agent
 ):
-    socket = subscribe(supervisor)
+    socket = open_subscription(supervisor)
     attempt = build_attempt(factory.create_task(sheet))
 
     post_as_agent("/pings", {"pings": [build_ping()]})
@@ -88,9 +88,11 @@ def test_supervisor_hears_of_pings_attempts_and_media(
     ]
 
 
-def test_supervisor_hears_nothing_of_another_hub(context, run_async, factory, subscribe):
+def test_supervisor_receives_no_event_of_another_hub(
+    context, run_async, factory, open_subscription
+):
     supervisor = factory.create_supervisor(factory.create_hub(id="DEL"))
-    socket = subscribe(supervisor)
+    socket = open_subscription(supervisor)
 
     run_async(context.events.publish, Event(EventType.PINGS_RECEIVED, "BLR"))
     run_async(context.events.publish, Event(EventType.TASKS_CHANGED, "DEL"))
@@ -98,9 +100,9 @@ def test_supervisor_hears_nothing_of_another_hub(context, run_async, factory, su
     assert socket.receive_json() == {"type": "TASKS_CHANGED"}
 
 
-def test_revocation_closes_the_socket(agent, subscribe, post_as_agent, monkeypatch):
+def test_revocation_closes_the_socket(agent, open_subscription, post_as_agent, monkeypatch):
     monkeypatch.setattr(events, "TOKEN_CHECK_INTERVAL_SECONDS", 3600)
-    socket = subscribe(agent)
+    socket = open_subscription(agent)
 
     post_as_agent("/auth/password", {"currentPassword": PASSWORD, "newPassword": "new-password"})
 
@@ -108,10 +110,10 @@ def test_revocation_closes_the_socket(agent, subscribe, post_as_agent, monkeypat
 
 
 def test_revocation_without_an_event_closes_the_socket_at_the_next_check(
-    factory, agent, subscribe, monkeypatch
+    factory, agent, open_subscription, monkeypatch
 ):
     monkeypatch.setattr(events, "TOKEN_CHECK_INTERVAL_SECONDS", 0.05)
-    socket = subscribe(agent)
+    socket = open_subscription(agent)
 
     agent.active = False
     factory.save(agent)

@@ -95,7 +95,7 @@ def build_options(records):
 def call_route(client, factory, records):
     """`call_route(route, user)` sends a valid request; `user=None` sends no token."""
 
-    def call(route, user):
+    def send_request(route, user):
         method, template = route.split()
         path = template.format(
             user_id=records.agent.id,
@@ -110,7 +110,7 @@ def call_route(client, factory, records):
             method, path, headers=headers, **build_options(records).get(route, {})
         )
 
-    return call
+    return send_request
 
 
 @pytest.fixture
@@ -125,14 +125,14 @@ def call_from_other_hub(call_route, factory, session, hub):
         ]
         return [session.execute(statement).all() for statement in statements]
 
-    def call(route):
+    def send_request(route):
         role = "supervisor" if is_supervisor_route(route) else "agent"
         expected_rows = list_hub_rows()
         response = call_route(route, factory.create_agent(factory.create_hub(), role=role))
         assert list_hub_rows() == expected_rows
         return response
 
-    return call
+    return send_request
 
 
 @pytest.mark.parametrize("route", PROTECTED_ROUTES)

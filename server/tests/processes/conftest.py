@@ -16,10 +16,10 @@ def exit_stack():
 def start_api(settings, exit_stack):
     """Starts Uvicorn with `overrides` of the settings. Its `client` sends `headers`."""
 
-    def start(headers=None, **overrides):
+    def start_process(headers=None, **overrides):
         api = exit_stack.enter_context(ApiProcess(settings, **overrides))
         client = httpx2.Client(base_url=api.url, headers=headers, timeout=60, trust_env=False)
         api.client = exit_stack.enter_context(client)
         return api
 
-    return start
+    return start_process

@@ -16,7 +16,7 @@ def redis(exit_stack):
 
 
 @pytest.fixture
-def subscribe(factory, supervisor, exit_stack):
+def open_subscription(factory, supervisor, exit_stack):
     def subscribe_supervisor(api):
         socket = exit_stack.enter_context(connect(f"ws://127.0.0.1:{api.port}/events", proxy=None))
         socket.send(json.dumps({"token": factory.create_token(supervisor)}))
@@ -31,9 +31,9 @@ def receive_event(socket):
 
 
 def test_event_crosses_from_one_api_process_to_another(
-    redis, start_api, subscribe, agent, agent_headers
+    redis, start_api, open_subscription, agent, agent_headers
 ):
-    socket = subscribe(start_api(redis_url=redis.url))
+    socket = open_subscription(start_api(redis_url=redis.url))
     sender = start_api(agent_headers, redis_url=redis.url)
 
     sender.client.post("/pings", json={"pings": [build_ping()]})
@@ -44,10 +44,10 @@ def test_event_crosses_from_one_api_process_to_another(
 
 @pytest.mark.parametrize("fault", [RedisProcess.shut_down, RedisProcess.freeze])
 def test_agents_work_without_redis_and_sockets_recover(
-    factory, redis, start_api, subscribe, agent, agent_headers, sheet, fault
+    factory, redis, start_api, open_subscription, agent, agent_headers, sheet, fault
 ):
     api = start_api(agent_headers, redis_url=redis.url)
-    socket = subscribe(api)
+    socket = open_subscription(api)
     attempt = build_attempt(factory.create_task(sheet))
     credentials = {"identifier": agent.employee_id, "password": PASSWORD}
 

@@ -68,12 +68,12 @@ def test_api_killed_during_uploads_loses_nothing_acknowledged(
     for attempt in attempts:
         api.client.post("/attempts", json=attempt)
 
-    def upload(attempt):
+    def upload_media(attempt):
         with suppress(httpx2.TransportError):
             return api.client.post("/media", **build_upload(attempt, content)).status_code
 
     with ThreadPoolExecutor(6) as executor:
-        uploads = [executor.submit(upload, attempt) for attempt in attempts]
+        uploads = [executor.submit(upload_media, attempt) for attempt in attempts]
         next(as_completed(uploads))
         api.stop()
     api.start()
@@ -83,5 +83,5 @@ def test_api_killed_during_uploads_loses_nothing_acknowledged(
         download = api.client.get(path)
         is_never_stored = download.status_code == 404 and first_upload.result() is None
         assert is_never_stored or download.content == content
-        assert upload(attempt) in (200, 201)
+        assert upload_media(attempt) in (200, 201)
         assert api.client.get(path).content == content

@@ -15,7 +15,7 @@ LAT_600_M_AWAY = HUB_LAT + 600 / 111_195
 NOW = get_now()
 
 
-def decide(task_columns=None, **attempt_fields):
+def get_decision(task_columns=None, **attempt_fields):
     columns = {"status": TaskStatus.PENDING, "cod_amount": Decimal(500)}
     columns |= {"lat": HUB_LAT, "lng": HUB_LNG} | (task_columns or {})
     task = Task(id=uuid4(), run_sheet_id=uuid4(), **columns)
@@ -41,20 +41,22 @@ def decide(task_columns=None, **attempt_fields):
     ],
 )
 def test_doubtful_attempt_wins_with_its_review_reasons(attempt_fields, expected_reasons):
-    decision = decide(**attempt_fields)
+    decision = get_decision(**attempt_fields)
 
     assert (decision.is_applied, decision.review_reasons) == (True, expected_reasons)
 
 
 def test_cash_on_a_prepaid_task_is_a_mismatch():
-    assert decide({"cod_amount": 0}, codCollected="20").review_reasons == ["COD_MISMATCH"]
+    assert get_decision({"cod_amount": 0}, codCollected="20").review_reasons == ["COD_MISMATCH"]
 
 
 def test_unverified_task_accepts_any_cash():
-    decision = decide({"status": TaskStatus.PENDING_VERIFY, "cod_amount": 0}, codCollected="320")
+    decision = get_decision(
+        {"status": TaskStatus.PENDING_VERIFY, "cod_amount": 0}, codCollected="320"
+    )
 
     assert decision.review_reasons == ["UNVERIFIED_AWB"]
 
 
 def test_task_without_coordinates_has_no_geofence():
-    assert decide({"lat": None, "lng": None}, lat=0, lng=0).review_reasons == []
+    assert get_decision({"lat": None, "lng": None}, lat=0, lng=0).review_reasons == []

@@ -12,7 +12,7 @@ from app.services.task_moves import move_tasks
 
 @pytest.fixture
 def move_task(context, run_async, supervisor, sheet):
-    async def move(task, agent, sheet_date=sheet.date, should_commit=True):
+    async def move_locked_tasks(task, agent, sheet_date=sheet.date, should_commit=True):
         async with context.create_session() as session:
             target = agent and await lock_assigned_sheet(
                 session, agent.hub_id, agent.id, sheet_date
@@ -22,7 +22,7 @@ def move_task(context, run_async, supervisor, sheet):
             await (session.commit() if should_commit else session.rollback())
             return tasks[0]
 
-    return lambda *arguments, **options: run_async(lambda: move(*arguments, **options))
+    return lambda *arguments, **options: run_async(lambda: move_locked_tasks(*arguments, **options))
 
 
 def test_reassignment_reopens_a_failed_task(factory, hub, sheet, move_task):

@@ -18,7 +18,7 @@ from app.services import imports
 from app.services.manifest.limits import MAX_FILE_BYTES, check_file_size
 from app.services.manifest.template import build_csv_template, build_xlsx_template
 
-# Room for the multipart framing and `columnMapping`.
+# Allows for the multipart framing and `columnMapping`.
 MAX_BODY_BYTES = MAX_FILE_BYTES + 64 * 1024
 MAPPING_DESCRIPTION = 'A JSON object of field to header or null, such as `{"awb": "Ref"}`.'
 

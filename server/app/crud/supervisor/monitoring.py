@@ -10,10 +10,9 @@ from app.crud.supervisor.tasks import IS_UNASSIGNED
 from app.crud.supervisor.users import select_users
 from app.models import AgentPosition, Attempt, LocationPing, RunSheet, Task, User
 from app.models.attempt import IS_AWAITING_REVIEW
-from app.models.enums import Role, RunSheetStatus, TaskStatus
+from app.models.enums import Role, TaskStatus
+from app.models.run_sheet import IS_OPEN_SHEET
 from app.schemas.supervisor.users import UserQuery
-
-IS_OPEN_SHEET = RunSheet.status == RunSheetStatus.OPEN
 
 
 def select_monitored_agents(hub_id: str, day: date, search: str | None) -> Select[User]:

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.crud.expressions import match_any
 from app.crud.supervisor.queries import match_filters
 from app.models import RunSheet, User
-from app.models.enums import RunSheetStatus
+from app.models.run_sheet import IS_OPEN_SHEET
 from app.schemas.supervisor.users import UserQuery, UserReference
 
 
@@ -42,7 +42,7 @@ async def load_user_references(
 async def count_open_sheets(session: AsyncSession, agent_ids: Collection[UUID]) -> dict[UUID, int]:
     rows = await session.execute(
         select(RunSheet.agent_id, func.count())
-        .where(match_any(RunSheet.agent_id, agent_ids), RunSheet.status == RunSheetStatus.OPEN)
+        .where(match_any(RunSheet.agent_id, agent_ids), IS_OPEN_SHEET)
         .group_by(RunSheet.agent_id)
     )
     return dict(rows.all())

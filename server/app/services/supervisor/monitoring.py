@@ -7,12 +7,12 @@ from app.core.clock import get_day_bounds, get_now, get_today
 from app.core.settings import Settings
 from app.crud.expressions import match_any
 from app.crud.supervisor import monitoring
-from app.crud.supervisor.monitoring import IS_OPEN_SHEET
 from app.crud.supervisor.queries import fetch_page, get_hub_row
 from app.crud.supervisor.results import count_results
 from app.crud.supervisor.run_sheets import sum_expected_cash
 from app.crud.supervisor.users import count_open_sheets
 from app.models import AgentPosition, Hub, RunSheet, User
+from app.models.run_sheet import IS_OPEN_SHEET
 from app.schemas.base import Page
 from app.schemas.supervisor.monitoring import (
     AgentPing,

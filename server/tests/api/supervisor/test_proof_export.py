@@ -35,11 +35,11 @@ def get_page(get_proof):
 def deliver_task(factory, sheet):
     """`deliver_task(task_columns, **attempt_columns)` returns the task and its attempt."""
 
-    def deliver(task_columns=None, **attempt_columns):
+    def create_delivery(task_columns=None, **attempt_columns):
         task = factory.create_task(sheet, **task_columns or {})
         return task, factory.create_attempt(task, **attempt_columns)
 
-    return deliver
+    return create_delivery
 
 
 def test_shows_the_signature_and_the_document(get_page, factory, deliver_task):

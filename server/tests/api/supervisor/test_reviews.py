@@ -13,7 +13,7 @@ def create_clash(
 ):
     """The task moves to `other_agent`, who wins. The attempt of `agent` then syncs and clashes."""
 
-    def create(build_winner=build_attempt, build_loser=build_attempt):
+    def send_both_attempts(build_winner=build_attempt, build_loser=build_attempt):
         task = create_cod_task(sheet)
         loser = build_loser(task)
         api.assign_tasks(other_agent, task)
@@ -23,7 +23,7 @@ def create_clash(
         path = f"/reviews/{loser['id']}"
         return SimpleNamespace(task=task, winner=winner, loser=loser, path=path)
 
-    return create
+    return send_both_attempts
 
 
 def list_cash(api, *sheets):
