@@ -20,3 +20,14 @@ test('an offline load check finds missing and unexpected parcels', async ({ app,
   await app.page.getByRole('tab', { name: 'Unexpected 1' }).click();
   await expect(app.getText(unexpectedAwb)).toBeVisible();
 });
+
+test('a keyboard-wedge scanner loads parcels without a tap', async ({ app, hub, agent }) => {
+  const tasks = await hub.assignTasks(agent, [{}, {}]);
+  await app.signIn(agent);
+  await app.getButton('Load check').click();
+  await app.getText('0 of 2 parcels loaded').waitFor();
+
+  for (const { awb } of tasks) await app.page.keyboard.type(`${awb}\n`);
+
+  await expect(app.getText('2 of 2 parcels loaded')).toBeVisible();
+});

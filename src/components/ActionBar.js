@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { CENTERED_COLUMN, SIZES } from '../styles/theme';
 import { createThemedStyles } from '../styles/themedStyles';
 
@@ -9,10 +10,12 @@ import { createThemedStyles } from '../styles/themedStyles';
 export function ActionBar({ isRow, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // In a short window the raised bar would cover the field that is being edited.
+  const isSticky = !useIsShortWindow();
 
   return (
     // The keyboard's height includes the bottom inset.
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+    <KeyboardStickyView enabled={isSticky} offset={{ opened: insets.bottom }}>
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View style={[styles.content, isRow && styles.row]}>{children}</View>
       </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { CENTERED_COLUMN, SIZES } from '../styles/theme';
 import { ActionBar } from './ActionBar';
 import { StatusBarBackdrop } from './Header';
@@ -10,20 +11,15 @@ import { Screen } from './Screen';
 
 // Space between the caret and the keyboard, for the action bar and the field's error text.
 const KEYBOARD_CLEARANCE = 128;
+const SHORT_WINDOW_KEYBOARD_CLEARANCE = 20;
 
 /** Maps the `name` of each mounted Field to its view. */
 export const FieldViewsContext = createContext(null);
 
 /** `ref.scrollToFirstError(errors)` shows the first Field whose `name` has a message in `errors`. */
-export function FormScreen({
-  ref,
-  header,
-  scrollingHeader,
-  actions,
-  isScrollEnabled = true,
-  children,
-}) {
+export function FormScreen({ ref, header, scrollingHeader, actions, children }) {
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const [fieldViews] = useState(() => new Map());
@@ -44,9 +40,8 @@ export function FormScreen({
       {header ?? <StatusBarBackdrop />}
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={isShortWindow ? SHORT_WINDOW_KEYBOARD_CLEARANCE : KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        scrollEnabled={isScrollEnabled}
         contentContainerStyle={!actions && { paddingBottom: insets.bottom }}
       >
         <View ref={contentRef} collapsable={false}>

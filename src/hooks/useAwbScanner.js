@@ -49,5 +49,14 @@ export function useAwbScanner({ knownAwbs, isPaused = false, onAwb }) {
     return Boolean(scan);
   }
 
-  return { camera, notice, setNotice, signalResult, reportResult, handleFrame, submitText };
+  return {
+    camera,
+    isPaused,
+    notice,
+    setNotice,
+    signalResult,
+    reportResult,
+    handleFrame,
+    submitText,
+  };
 }

@@ -5,7 +5,7 @@ import { findButton, pressButton, renderApp, restartApp } from '../../dev/testin
 afterEach(() => jest.restoreAllMocks());
 
 test('when the database does not open, Retry resumes the session', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   const environment = await renderApp({ tasks: [{}] });
   let openDatabase;
   await restartApp({

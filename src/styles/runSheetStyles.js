@@ -4,7 +4,7 @@ import { createThemedStyles } from './themedStyles';
 export const useRunSheetStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   panes: { flex: 1, flexDirection: 'row' },
-  listPane: { width: '40%', minWidth: 320, maxWidth: 440 },
+  listPane: { width: '45%', minWidth: 320, maxWidth: 440 },
   detailPane: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.border },
   splitHeader: { borderBottomRightRadius: 0 },
 

@@ -15,6 +15,8 @@ export const useScanningStyles = createThemedStyles((colors) => ({
   entry: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
   entryField: { flex: 1 },
   entryButton: { minWidth: 76 },
+  // Android gives no focus to a view without a size.
+  wedgeInput: { position: 'absolute', width: 1, height: 1, opacity: 0 },
 
   listBody: { ...CENTERED_COLUMN, flex: 1 },
   wideListBody: { flexDirection: 'row', maxWidth: 2 * SIZES.formMaxWidth },

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { captureFormStyles as styles } from '../../styles/captureFormStyles';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
@@ -8,13 +9,11 @@ import { FormScreen } from '../FormScreen';
 import { CaptureNotice } from './CaptureNotice';
 import { LocationLine } from './LocationLine';
 
-// A phone in landscape has no room for the signature pad above a stacked notice and button.
-const MIN_STACKED_ACTIONS_HEIGHT = 480;
-
 /** The frame around the fields of a useCaptureForm. `saveButton` is Button props. */
 export function CaptureForm({ form, tasks, header, saveButton, children }) {
   const screenRef = useRef(null);
-  const isShortWindow = useWindowDimensions().height < MIN_STACKED_ACTIONS_HEIGHT;
+  // A short window has no room for the signature pad above a stacked notice and button.
+  const isShortWindow = useIsShortWindow();
   const { leavePrompt } = form;
 
   function submitForm() {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useScanningStyles } from '../../styles/scanningStyles';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
+import { WedgeScannerInput } from './WedgeScannerInput';
 
 /** Manual entry. It keeps the focus after Enter, so a keyboard-wedge scanner can send many AWBs. */
 export function AwbEntry({ scanner, buttonTitle, ...fieldProps }) {
@@ -32,6 +33,7 @@ export function AwbEntry({ scanner, buttonTitle, ...fieldProps }) {
         {...fieldProps}
       />
       <Button title={buttonTitle} onPress={() => submitText(text)} style={styles.entryButton} />
+      <WedgeScannerInput isPaused={scanner.isPaused} onSubmit={submitText} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useScanningStyles } from '../../styles/scanningStyles';
 import { SIZES } from '../../styles/theme';
 import { AppText } from '../AppText';
@@ -11,8 +12,8 @@ import { ScannerCamera } from './ScannerCamera';
 import { ScannerProblem } from './ScannerProblem';
 import { ScanNotice } from './ScanNotice';
 
-const STACKED_VIEWPORT_FRACTION = 0.2;
-const SIDE_VIEWPORT_FRACTION = 0.36;
+const VIEWPORT_FRACTION = 0.22;
+const LARGE_VIEWPORT_FRACTION = 0.36;
 
 function Viewport({ scanner, height }) {
   const styles = useScanningStyles();
@@ -61,7 +62,10 @@ export function ScanListScreen({
   const styles = useScanningStyles();
   const { width, height } = useWindowDimensions();
   const isWide = width > height && width >= SIZES.tabletMinWidth;
-  const viewportHeight = height * (isWide ? SIDE_VIEWPORT_FRACTION : STACKED_VIEWPORT_FRACTION);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isShortWindow = useIsShortWindow();
+  const viewportHeight =
+    height * (isWide && !isShortWindow ? LARGE_VIEWPORT_FRACTION : VIEWPORT_FRACTION);
 
   return (
     <Screen>
@@ -84,7 +88,8 @@ export function ScanListScreen({
           )}
           <FlatList
             keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
+            // Without a soft keyboard, a drag would only take the focus from a wedge scanner.
+            keyboardDismissMode={isKeyboardVisible ? 'on-drag' : 'none'}
             contentContainerStyle={styles.listContent}
             ListEmptyComponent={<ListMessage {...emptyText} />}
             {...list}
