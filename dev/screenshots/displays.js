@@ -1,20 +1,10 @@
-const SIZES = {
+export const DISPLAYS = {
   'small-phone': { width: 360, height: 640 },
   'large-phone': { width: 412, height: 915 },
-  'tablet-portrait': { width: 800, height: 1280 },
-  'tablet-landscape': { width: 1280, height: 800 },
-};
-
-/** Maps a name to `{width, height, colorScheme, fontScale}`. */
-export const DISPLAYS = {
-  ...Object.fromEntries(
-    Object.entries(SIZES).flatMap(([name, size]) => [
-      [`${name}-light`, size],
-      [`${name}-dark`, { ...size, colorScheme: 'dark' }],
-    ]),
-  ),
   'phone-landscape': { width: 800, height: 360 },
-  'large-text': { ...SIZES['small-phone'], fontScale: 1.5 },
+  'tablet-portrait': { width: 600, height: 960 },
+  'tablet-landscape': { width: 1280, height: 800 },
+  'large-text': { width: 360, height: 640, fontScale: 1.5 },
 };
 
 /** Runs in the page. Like Android, it scales font sizes and line heights, but not icons. */
@@ -41,12 +31,9 @@ async function waitForLayout() {
   for (let index = 0; index < 4; index += 1) await new Promise(requestAnimationFrame);
 }
 
-export async function applyDisplay(page, { width, height, colorScheme = 'light', fontScale = 1 }) {
-  await page.emulateMedia({ colorScheme });
-  // react-native-web's useColorScheme misses a change that shares its frame with a resize.
-  await page.evaluate(waitForLayout);
+export async function applyDisplay(page, { width, height, fontScale = 1 }) {
   await page.setViewportSize({ width, height });
   await page.evaluate(waitForLayout);
   await page.evaluate(scaleFonts, fontScale);
-  if (fontScale !== 1) await page.evaluate(waitForLayout);
+  await page.evaluate(waitForLayout);
 }

@@ -15,7 +15,7 @@ export const TOURS = { ...WORKDAY_TOURS, ...CAPTURE_TOURS, ...SCANNING_TOURS, ..
  */
 export async function runTour(page, tour, { displayNames, inspectState }) {
   const server = await startFakeServer();
-  const resetDisplay = () => applyDisplay(page, DISPLAYS['small-phone-light']);
+  const resetDisplay = () => applyDisplay(page, DISPLAYS['small-phone']);
   const app = new TourPage(page, server, async (stateName, scrollTarget) => {
     for (const displayName of displayNames) {
       await applyDisplay(page, DISPLAYS[displayName]);

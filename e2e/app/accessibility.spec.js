@@ -7,7 +7,7 @@ const LIMITS = { minTargetSize: 48, minFontSize: 12 };
 function findViolations({ minTargetSize, minFontSize }) {
   function checkElements(selector, rules) {
     return [...document.querySelectorAll(selector)]
-      .filter((element) => element.offsetWidth > 0)
+      .filter((element) => element.offsetHeight > 0 && !element.ariaHidden)
       .flatMap((element) =>
         Object.keys(rules)
           .filter((ruleName) => !rules[ruleName](element))
@@ -24,7 +24,7 @@ function findViolations({ minTargetSize, minFontSize }) {
         Math.min(element.offsetWidth, element.offsetHeight) >= minTargetSize,
       isOnScreen,
     }),
-    ...checkElements('[dir="auto"]:not([aria-hidden]), input, textarea', {
+    ...checkElements('[dir="auto"], input, textarea', {
       isReadable: (element) => parseFloat(getComputedStyle(element).fontSize) >= minFontSize,
       isOnScreen,
     }),
@@ -35,7 +35,7 @@ for (const [tourName, tour] of Object.entries(TOURS)) {
   test(`every state of the ${tourName} tour is accessible, also with large text`, ({ page }) => {
     test.slow();
     return runTour(page, tour, {
-      displayNames: ['small-phone-light', 'large-text'],
+      displayNames: ['small-phone', 'large-text'],
       async inspectState({ stateName, displayName }) {
         const violations = await page.evaluate(findViolations, LIMITS);
         expect.soft(violations, `${stateName} on ${displayName}`).toEqual([]);

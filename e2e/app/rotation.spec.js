@@ -3,8 +3,8 @@ import { expect, test } from '../support/fixtures';
 import { openForm, waitForAttempts, waitForMedia } from './pages/captureSteps';
 import { getTaskRow, openDeliveries } from './pages/workdaySteps';
 
-const TABLET_PORTRAIT = DISPLAYS['tablet-portrait-light'];
-const TABLET_LANDSCAPE = DISPLAYS['tablet-landscape-light'];
+const TABLET_PORTRAIT = DISPLAYS['tablet-portrait'];
+const TABLET_LANDSCAPE = DISPLAYS['tablet-landscape'];
 
 function readSignatureImage({ page }) {
   return page.locator('[data-testid=signature-pad] canvas').evaluate((pad) => pad.toDataURL());

@@ -5,6 +5,7 @@ import { DEMO_AGENT } from '../TourPage';
 export const FAULT_TOURS = {
   async storage(app) {
     await app.signIn(DEMO_AGENT);
+    await app.getButton(/^Next stop/).waitFor();
     await app.callControl('setDatabaseFault', 'STALLED');
     await app.press('Cash in hand');
     await app.show('skeleton', 'Day summary');

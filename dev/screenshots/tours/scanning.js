@@ -43,7 +43,7 @@ export const SCANNING_TOURS = {
     await app.signIn(DEMO_AGENT);
     await app.press('Load check');
     await app.scan('DS48201734');
-    await app.show('missing', 'DS48201734 loaded');
+    await app.show('missing', '1 of 21 parcels loaded');
     await typeAwb(app, UNKNOWN_AWB);
     await openTab(app, 'Unexpected');
     await app.show('unexpected', UNKNOWN_AWB);
