@@ -5,7 +5,7 @@ from decimal import Decimal
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import RowMapping, bindparam, exists, select, update
+from sqlalchemy import RowMapping, Text, bindparam, cast, exists, literal_column, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -14,7 +14,7 @@ from app.models.enums import TaskStatus, TaskType
 from app.schemas.attempts import AttemptRequest
 
 
-class LockedTask(NamedTuple):
+class TaskSnapshot(NamedTuple):
     hub_id: str
     run_sheet_id: UUID | None
     type: TaskType
@@ -22,28 +22,42 @@ class LockedTask(NamedTuple):
     cod_amount: Decimal
     lat: float | None
     lng: float | None
+    version: str
 
 
-LOCK_TASK = (
-    select(*(getattr(Task, name) for name in LockedTask._fields))
-    .where(
-        Task.id == bindparam("task_id"),
-        exists().where(
-            RunSheet.id == bindparam("run_sheet_id"), RunSheet.agent_id == bindparam("agent_id")
-        ),
-    )
-    .with_for_update(key_share=True)
+# PostgreSQL's system column `xmin` changes with every update of a row.
+TASK_VERSION = cast(literal_column("tasks.xmin"), Text)
+
+SELECT_TASK = select(
+    *(getattr(Task, name) for name in TaskSnapshot._fields if name != "version"), TASK_VERSION
+).where(
+    Task.id == bindparam("task_id"),
+    exists().where(
+        RunSheet.id == bindparam("run_sheet_id"), RunSheet.agent_id == bindparam("agent_id")
+    ),
 )
 
+LOCKED_TASK = (
+    select(Task.id)
+    .where(Task.id == bindparam("new_task_id"), bindparam("task_version") == TASK_VERSION)
+    .with_for_update(key_share=True)
+    .cte()
+)
 INSERTED_COLUMN_NAMES = [
     *AttemptRequest.model_fields,
     *("agent_id", "hub_id", "review_reasons", "response_task_status", "is_applied"),
     "is_cash_voided",
 ]
 # SQLAlchemy reserves bare column names as parameter names in INSERT and UPDATE.
+INSERTED_VALUES = select(
+    *(
+        cast(bindparam(f"new_{name}"), Attempt.__table__.c[name].type)
+        for name in INSERTED_COLUMN_NAMES
+    )
+).select_from(LOCKED_TASK)
 INSERTED_ATTEMPT = (
     insert(Attempt)
-    .values({name: bindparam(f"new_{name}") for name in INSERTED_COLUMN_NAMES})
+    .from_select(INSERTED_COLUMN_NAMES, INSERTED_VALUES, include_defaults=False)
     .on_conflict_do_nothing()
     .returning(Attempt.task_id, Attempt.response_task_status)
     .cte()
@@ -56,21 +70,29 @@ INSERT_ATTEMPT_AND_UPDATE_TASK = (
 )
 
 
-async def lock_attempted_task(
+async def find_attempted_task(
     connection: AsyncConnection, task_id: UUID, run_sheet_id: UUID, agent_id: UUID
-) -> LockedTask | None:
+) -> TaskSnapshot | None:
     """Returns None when the task does not exist or the sheet is not the agent's."""
     parameters = {"task_id": task_id, "run_sheet_id": run_sheet_id, "agent_id": agent_id}
-    row = (await connection.execute(LOCK_TASK, parameters)).first()
-    return LockedTask(*row) if row else None
+    row = (await connection.execute(SELECT_TASK, parameters)).first()
+    return TaskSnapshot._make(row) if row else None
 
 
 async def insert_attempt(
-    connection: AsyncConnection, columns: Mapping[str, Any], *, should_update_task: bool
+    connection: AsyncConnection,
+    columns: Mapping[str, Any],
+    task: TaskSnapshot,
+    *,
+    should_update_task: bool,
 ) -> bool:
-    """Returns False, and changes nothing, when an attempt with this id exists."""
+    """Locks the task and stores the attempt in one statement.
+
+    Returns False, and changes nothing, when the task differs from `task` or the id exists.
+    """
     statement = INSERT_ATTEMPT_AND_UPDATE_TASK if should_update_task else INSERT_ATTEMPT_ONLY
     parameters = {f"new_{name}": value for name, value in columns.items()}
+    parameters["task_version"] = task.version
     return (await connection.execute(statement, parameters)).rowcount == 1
 
 

@@ -44,7 +44,7 @@ class Attempt(Base):
     bulk_group_id: Mapped[UUID | None]
     captured_at: Mapped[datetime]
     # `now()` would precede the wait for the task's lock, and so a closing that won the lock.
-    received_at: Mapped[datetime] = mapped_column(server_default=func.statement_timestamp())
+    received_at: Mapped[datetime] = mapped_column(server_default=func.clock_timestamp())
 
     # The status in the first response, which a replay repeats.
     response_task_status: Mapped[TaskStatus]

@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from enum import Enum, auto
 
 from app.core.clock import MAX_CLOCK_LEAD
-from app.crud.attempts import LockedTask
+from app.crud.attempts import TaskSnapshot
 from app.models import Attempt, Task
 from app.models.enums import Outcome, ReviewReason, TaskStatus
 from app.schemas.attempts import AttemptRequest
@@ -40,7 +40,7 @@ class AttemptDecision:
 
 
 def decide_attempt(
-    attempt: AttemptRequest, task: LockedTask, placement: Placement, received_at: datetime
+    attempt: AttemptRequest, task: TaskSnapshot, placement: Placement, received_at: datetime
 ) -> AttemptDecision:
     is_finished = task.status in (TaskStatus.DONE, TaskStatus.FAILED)
     is_conflict = is_finished or placement.is_rejected
@@ -68,16 +68,18 @@ def decide_attempt(
     )
 
 
-def is_cod_mismatch(attempt: AttemptRequest | Attempt, task: LockedTask | Task) -> bool:
+def is_cod_mismatch(attempt: AttemptRequest | Attempt, task: TaskSnapshot | Task) -> bool:
     expected_amount = task.cod_amount if attempt.outcome is Outcome.DONE else 0
     return (attempt.cod_collected or 0) != expected_amount
 
 
-def is_outside_geofence(attempt: AttemptRequest, task: LockedTask) -> bool:
+def is_outside_geofence(attempt: AttemptRequest, task: TaskSnapshot) -> bool:
     return (compute_distance_m(attempt, task) or 0) > GEOFENCE_RADIUS_M + (attempt.accuracy_m or 0)
 
 
-def compute_distance_m(attempt: AttemptRequest | Attempt, task: LockedTask | Task) -> float | None:
+def compute_distance_m(
+    attempt: AttemptRequest | Attempt, task: TaskSnapshot | Task
+) -> float | None:
     """Returns the haversine distance, or None when either position is unknown."""
     if attempt.lat is None or attempt.lng is None or task.lat is None or task.lng is None:
         return None

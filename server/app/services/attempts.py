@@ -5,7 +5,7 @@ from app.core.context import AppContext
 from app.core.errors import IdReusedError, InvalidRequestError, NotFoundError
 from app.core.events import Event, EventType
 from app.crud import attempts
-from app.crud.attempts import LockedTask
+from app.crud.attempts import TaskSnapshot
 from app.models import SheetClaim, SheetMembership
 from app.models.enums import Outcome, ReviewReason, TaskType
 from app.schemas.attempts import AttemptRequest, AttemptResult
@@ -17,41 +17,53 @@ from app.services.principals import Principal
 async def record_attempt(
     context: AppContext, agent: Principal, request: AttemptRequest
 ) -> Receipt[AttemptResult]:
-    async with context.engine.begin() as connection:
-        task = await attempts.lock_attempted_task(
+    async with context.autocommit_engine.connect() as connection:
+        while task := await attempts.find_attempted_task(
             connection, request.task_id, request.run_sheet_id, agent.id
-        )
-        placement = await find_placement(connection, agent, request, task) if task else None
-        if task is None or placement is None:
-            return await replay_attempt(connection, agent, request)
-
-        check_signature(request, task)
-        decision = decide_attempt(request, task, placement, get_now())
-        columns = dict(
-            request,
-            agent_id=agent.id,
-            hub_id=agent.hub_id,
-            review_reasons=decision.review_reasons,
-            response_task_status=decision.task_status,
-            is_applied=decision.is_applied,
-            is_cash_voided=False,
-        )
-        if not await attempts.insert_attempt(
-            connection, columns, should_update_task=not placement.is_rejected
         ):
-            return await replay_attempt(connection, agent, request)
-        events = await build_events(connection, agent, request, task, placement)
+            placement = await find_placement(connection, agent, request, task)
+            if placement is None:
+                break
+            if result := await store_attempt(connection, agent, request, task, placement):
+                for event in await build_events(connection, agent, request, task, placement):
+                    context.events.publish(event)
+                return Receipt(result, is_replay=False)
+            if await attempts.find_attempt(connection, request.id):
+                break
+            # Another request changed the task before the lock was granted, so decide again.
+        return await replay_attempt(connection, agent, request)
 
-    for event in events:
-        context.events.publish(event)
-    result = AttemptResult(
+
+async def store_attempt(
+    connection: AsyncConnection,
+    agent: Principal,
+    request: AttemptRequest,
+    task: TaskSnapshot,
+    placement: Placement,
+) -> AttemptResult | None:
+    """Returns None when `task` is out of date or the attempt is stored already."""
+    check_signature(request, task)
+    decision = decide_attempt(request, task, placement, get_now())
+    columns = dict(
+        request,
+        agent_id=agent.id,
+        hub_id=agent.hub_id,
+        review_reasons=decision.review_reasons,
+        response_task_status=decision.task_status,
+        is_applied=decision.is_applied,
+        is_cash_voided=False,
+    )
+    if not await attempts.insert_attempt(
+        connection, columns, task, should_update_task=not placement.is_rejected
+    ):
+        return None
+    return AttemptResult(
         id=request.id, task_status=decision.task_status, review_reasons=decision.review_reasons
     )
-    return Receipt(result, is_replay=False)
 
 
 async def find_placement(
-    connection: AsyncConnection, agent: Principal, request: AttemptRequest, task: LockedTask
+    connection: AsyncConnection, agent: Principal, request: AttemptRequest, task: TaskSnapshot
 ) -> Placement | None:
     """Returns None when the task has never been on the sheet, nor been claimed for it."""
     if task.run_sheet_id == request.run_sheet_id:
@@ -64,7 +76,7 @@ async def find_placement(
     return None
 
 
-def check_signature(request: AttemptRequest, task: LockedTask) -> None:
+def check_signature(request: AttemptRequest, task: TaskSnapshot) -> None:
     is_delivery = request.outcome is Outcome.DONE and task.type is TaskType.DELIVERY
     if is_delivery and request.signature_media_id is None:
         raise InvalidRequestError("signatureMediaId is required when a DELIVERY has outcome=DONE")
@@ -100,7 +112,7 @@ async def build_events(
     connection: AsyncConnection,
     agent: Principal,
     request: AttemptRequest,
-    task: LockedTask,
+    task: TaskSnapshot,
     placement: Placement,
 ) -> list[Event]:
     events = [

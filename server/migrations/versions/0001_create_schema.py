@@ -36,7 +36,7 @@ CLAIM_STATUS = sa.Enum(
     "LINKED", "UNKNOWN_AWB", "ALREADY_DONE", "ASSIGNED_ELSEWHERE", name="claimstatus"
 )
 MEDIA_KIND = sa.Enum("SIGNATURE", "POD", "FAIL_PHOTO", name="mediakind")
-STATEMENT_TIME = sa.text("statement_timestamp()")
+CLOCK_TIME = sa.text("clock_timestamp()")
 SEARCH_TEXT = "lower(awb || ' ' || consignee_name || ' ' || phone || ' ' || address)"
 IS_OPEN_ASSIGNED = sa.text("source = 'ASSIGNED' AND status = 'OPEN'")
 IS_UNREVIEWED = sa.text("cardinality(review_reasons) > 0 AND reviewed_at IS NULL")
@@ -216,7 +216,7 @@ def upgrade() -> None:
         sa.Column("is_mock_location", sa.Boolean(), nullable=False),
         sa.Column("bulk_group_id", sa.Uuid()),
         sa.Column("captured_at", TIMESTAMP, nullable=False),
-        sa.Column("received_at", TIMESTAMP, server_default=STATEMENT_TIME, nullable=False),
+        sa.Column("received_at", TIMESTAMP, server_default=CLOCK_TIME, nullable=False),
         sa.Column("response_task_status", TASK_STATUS, nullable=False),
         sa.Column("review_reasons", postgresql.ARRAY(REVIEW_REASON), nullable=False),
         sa.Column("is_applied", sa.Boolean(), nullable=False),

@@ -6,6 +6,7 @@ import pytest
 
 from app.core.clock import get_now
 from app.core.events import EventType
+from app.crud import attempts
 from app.models import Attempt
 from app.models.enums import PaymentMode, RunSheetStatus, TaskStatus, TaskType
 from tests.support.concurrency import run_concurrently
@@ -207,6 +208,23 @@ def test_extreme_valid_value_is_stored_and_replayed(task, post_attempt, field, v
 
 def test_text_length_counts_code_points(task, post_attempt):
     assert post_attempt(build_failed_attempt(task, remark="🚪" * 200)).status_code == 201
+
+
+def test_decides_again_when_the_task_changes_before_its_lock(
+    factory, task, post_attempt, monkeypatch
+):
+    insert_attempt = attempts.insert_attempt
+
+    async def deliver_then_insert(*arguments, **options):
+        monkeypatch.setattr(attempts, "insert_attempt", insert_attempt)
+        factory.create_attempt(task)
+        return await insert_attempt(*arguments, **options)
+
+    monkeypatch.setattr(attempts, "insert_attempt", deliver_then_insert)
+
+    response = post_attempt(build_failed_attempt(task))
+
+    assert (response.status_code, response.json()["taskStatus"]) == (409, "DONE")
 
 
 def test_20_concurrent_attempts_have_one_winner(factory, session, task, post_attempt):
