@@ -34,6 +34,16 @@ async def move_tasks(
     return moved_tasks
 
 
+async def record_initial_sheets(
+    session: AsyncSession, new_tasks: Sequence[Task], actor_id: UUID
+) -> None:
+    """Starts the history of the tasks that were inserted on a sheet, and notifies its agent."""
+    assigned_tasks = [task for task in new_tasks if task.run_sheet_id]
+    if assigned_tasks:
+        await notify_agents(session, assigned_tasks, None, actor_id)
+        await memberships.start_memberships(session, [task.id for task in assigned_tasks], actor_id)
+
+
 def is_changed_by_move(task: Task, target_sheet_id: UUID | None) -> bool:
     if task.status is TaskStatus.DONE:
         return False

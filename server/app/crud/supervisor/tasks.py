@@ -1,4 +1,4 @@
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, Select, and_, func, literal, select
@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.crud.expressions import match_any
 from app.crud.supervisor.queries import match_filters
 from app.models import AuditEvent, RunSheet, SheetMembership, Task
-from app.models.enums import TaskStatus
+from app.models.enums import TaskStatus, TaskType
 from app.schemas.fields import compact_awb
 from app.schemas.supervisor.audit import AuditAction
 from app.schemas.supervisor.task_inputs import TaskInput
@@ -43,11 +43,19 @@ def match_search(text: str) -> ColumnElement[bool]:
 
 
 async def insert_missing_tasks(
-    session: AsyncSession, hub_id: str, actor_id: UUID, inputs: Sequence[TaskInput]
+    session: AsyncSession,
+    hub_id: str,
+    actor_id: UUID,
+    inputs: Sequence[TaskInput],
+    initial_sheet_ids: Mapping[tuple[str, TaskType], UUID],
 ) -> set[UUID]:
     """Inserts the inputs whose AWB and type exist in no hub, and returns the new ids."""
     sorted_inputs = sorted(inputs, key=lambda item: item.key)
-    rows = [{"id": uuid4(), **item.get_initial_columns()} for item in sorted_inputs]
+    rows = [
+        {"id": uuid4(), "run_sheet_id": initial_sheet_ids.get(item.key)}
+        | item.get_initial_columns()
+        for item in sorted_inputs
+    ]
     # One array a column: a VALUES list would exceed PostgreSQL's 65,535 parameters.
     arrays = {name: [row[name] for row in rows] for name in rows[0]}
     columns = [

@@ -5,7 +5,7 @@ from collections.abc import Callable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
-from functools import cache, partial
+from functools import lru_cache, partial
 from typing import Any
 
 from babel import Locale
@@ -32,6 +32,9 @@ ADDRESS_FIELDS = [
 ]
 TEXT_FIELDS = {ImportField.CONSIGNEE_NAME, *ADDRESS_FIELDS} - {ImportField.POSTAL_CODE}
 MAX_REPORTED_VALUE_LENGTH = 200
+
+# `typed` keeps a workbook's number cell apart from a text cell with the same characters.
+cache_cells = lru_cache(maxsize=None, typed=True)
 
 
 @dataclass(frozen=True, slots=True)
@@ -72,12 +75,12 @@ class RowParser:
             ImportField.POSTAL_CODE: cells.parse_identifier,
             ImportField.LAT: parse_coordinate,
             ImportField.LNG: parse_coordinate,
-            ImportField.PIECES: partial(self.parse_quantity, ImportField.PIECES),
-            ImportField.WEIGHT_KG: partial(self.parse_quantity, ImportField.WEIGHT_KG),
+            ImportField.PIECES: cache_cells(partial(self.parse_quantity, ImportField.PIECES)),
+            ImportField.WEIGHT_KG: cache_cells(partial(self.parse_quantity, ImportField.WEIGHT_KG)),
             ImportField.PAYMENT_MODE: cells.parse_payment_mode,
-            ImportField.COD_AMOUNT: self.parse_amount,
+            ImportField.COD_AMOUNT: cache_cells(self.parse_amount),
             ImportField.AGENT: self.find_agent,
-            ImportField.DATE: cache(partial(parse_date, file_formats=date_formats)),
+            ImportField.DATE: cache_cells(partial(parse_date, file_formats=date_formats)),
         }
 
     def parse_row(self, row: Row) -> ManifestRow | list[ImportProblem]:

@@ -10,9 +10,9 @@ from app.schemas.imports import ImportAction
 from app.schemas.supervisor.tasks import SaveResult
 from app.services.manifest.plan import SKIP_MESSAGES, ImportPlan, PlannedRow
 from app.services.principals import Principal
-from app.services.supervisor.assignments import assign_locked_tasks
+from app.services.supervisor.assignments import audit_assignment
 from app.services.supervisor.task_batches import save_tasks
-from app.services.task_moves import is_changed_by_move
+from app.services.task_moves import is_changed_by_move, move_tasks
 
 SheetKey = tuple[UUID, date]
 
@@ -29,7 +29,11 @@ async def write_plan(session: AsyncSession, actor: Principal, plan: ImportPlan) 
         key: await lock_assigned_sheet(session, actor.hub_id, *key)
         for key in sorted(set(filter(None, map(get_sheet_key, rows))))
     }
-    batch = await save_tasks(session, actor, [planned.row.task for planned in rows])
+    sheet_ids = {
+        planned.row.task.key: sheets[key].id for planned in rows if (key := get_sheet_key(planned))
+    }
+    inputs = [planned.row.task for planned in rows]
+    batch = await save_tasks(session, actor, inputs, sheet_ids)
     for skipped in batch.skipped:
         planned = rows[skipped.index]
         planned.action, planned.sheet_date = ImportAction.SKIP, None
@@ -39,14 +43,15 @@ async def write_plan(session: AsyncSession, actor: Principal, plan: ImportPlan) 
     sheet_tasks: dict[SheetKey, list[Task]] = defaultdict(list)
     for planned, (task, result) in zip(saved_rows, batch.saved, strict=True):
         key = get_sheet_key(planned)
-        if key and is_changed_by_move(task, sheets[key].id):
+        if key and (result is SaveResult.CREATED or is_changed_by_move(task, sheets[key].id)):
             sheet_tasks[key].append(task)
         else:
             planned.sheet_date = None
         planned.action = get_final_action(result, is_moved=planned.sheet_date is not None)
 
     for key, tasks in sheet_tasks.items():
-        await assign_locked_tasks(session, actor, tasks, sheets[key])
+        await move_tasks(session, tasks, sheets[key], actor.id)
+        await audit_assignment(session, actor, sheets[key], len(tasks))
     await session.commit()
 
 

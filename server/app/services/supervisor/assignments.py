@@ -35,7 +35,8 @@ async def assign_tasks(
     if len(list_done_ids(tasks)) == len(tasks):
         raise TaskDoneError("every task in taskIds is DONE")
 
-    moved_count = await assign_locked_tasks(session, actor, tasks, sheet)
+    moved_count = len(await move_tasks(session, tasks, sheet, actor.id))
+    await audit_assignment(session, actor, sheet, moved_count)
     await session.commit()
     return AssignmentResponse(
         **dict(await get_run_sheet(session, actor.hub_id, sheet.id)),
@@ -44,16 +45,13 @@ async def assign_tasks(
     )
 
 
-async def assign_locked_tasks(
-    session: AsyncSession, actor: Principal, tasks: Sequence[Task], sheet: RunSheet
-) -> int:
-    """Returns the number of tasks moved. The caller holds the locks and commits."""
-    moved_count = len(await move_tasks(session, tasks, sheet, actor.id))
-    if moved_count:
+async def audit_assignment(
+    session: AsyncSession, actor: Principal, sheet: RunSheet, task_count: int
+) -> None:
+    if task_count:
         label = (await session.get_one(User, sheet.agent_id)).employee_id
         action = AuditAction.TASKS_ASSIGNED
-        record_event(session, actor, action, sheet.id, label=label, task_count=moved_count)
-    return moved_count
+        record_event(session, actor, action, sheet.id, label=label, task_count=task_count)
 
 
 async def unassign_tasks(

@@ -1,8 +1,9 @@
 """Creates or updates tasks in bulk, for order systems and manifest imports."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -26,6 +27,7 @@ from app.services.principals import Principal
 from app.services.supervisor.audit import record_event
 from app.services.supervisor.responses import build_response
 from app.services.supervisor.task_edits import edit_task, notify_sheet_agents
+from app.services.task_moves import record_initial_sheets
 
 
 @dataclass(frozen=True, slots=True)
@@ -39,7 +41,13 @@ class TaskBatch:
 async def create_tasks(context: AppContext, actor: Principal, request: TaskBatchRequest) -> str:
     """Returns a `TaskBatchResponse` as JSON, which crosses a process boundary without any work."""
     async with context.create_session() as session:
-        batch = await save_tasks(session, actor, request.tasks, request.update_existing)
+        batch = await save_tasks(
+            session,
+            actor,
+            request.tasks,
+            initial_sheet_ids={},
+            update_existing=request.update_existing,
+        )
         await session.commit()
     items = [build_response(SavedTask, task, result=result) for task, result in batch.saved]
     return TaskBatchResponse(items=items, skipped=batch.skipped).model_dump_json()
@@ -49,13 +57,21 @@ async def save_tasks(
     session: AsyncSession,
     actor: Principal,
     inputs: Sequence[TaskInput],
+    initial_sheet_ids: Mapping[tuple[str, TaskType], UUID],
     update_existing: bool = True,
 ) -> TaskBatch:
-    """The caller locks any run sheets beforehand (see `app.crud.locks`), and commits."""
-    created_ids = await insert_missing_tasks(session, actor.hub_id, actor.id, inputs)
+    """A new task starts on the sheet that `initial_sheet_ids` has for its AWB and type.
+
+    The caller locks any run sheets beforehand (see `app.crud.locks`), and commits.
+    """
+    created_ids = await insert_missing_tasks(
+        session, actor.hub_id, actor.id, inputs, initial_sheet_ids
+    )
     awbs = {item.awb for item in inputs}
     locked_tasks = await lock_tasks(session, Task.hub_id == actor.hub_id, match_any(Task.awb, awbs))
     tasks = {(task.awb, task.type): task for task in locked_tasks}
+    new_tasks = [task for task in locked_tasks if task.id in created_ids]
+    await record_initial_sheets(session, new_tasks, actor.id)
 
     batch = TaskBatch()
     seen_keys: set[tuple[str, TaskType]] = set()

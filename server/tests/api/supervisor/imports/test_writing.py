@@ -228,3 +228,11 @@ def test_records_who_imported(api, import_file):
 
     [event] = api.get_json("/audit-events")["items"]
     assert (event["action"], event["actor"]["employeeId"]) == ("TASKS_CREATED", "S-001")
+
+
+def test_records_the_assignment_of_a_new_task_in_its_timeline(api, agent, import_file):
+    import_file(build_csv(build_row(Agent="BLR-0142")))
+
+    [task] = api.get_json("/tasks")["items"]
+    timeline = api.get_json(f"/tasks/{task['id']}")["timeline"]
+    assert [entry["type"] for entry in timeline] == ["CREATED", "ASSIGNED"]
