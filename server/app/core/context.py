@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
+from app.core.batch_reader import BatchReader
 from app.core.database import create_database_engine
 from app.core.event_bus import RedisEventBus
 from app.core.event_dispatcher import EventDispatcher
@@ -18,6 +19,7 @@ class AppContext:
     engine: AsyncEngine
     # For single statements, which are atomic without the round trips of BEGIN and COMMIT.
     autocommit_engine: AsyncEngine
+    batch_reader: BatchReader
     events: RedisEventBus
     dispatcher: EventDispatcher
 
@@ -29,12 +31,14 @@ class AppContext:
 
 @asynccontextmanager
 async def open_context(settings: Settings) -> AsyncIterator[AppContext]:
+    autocommit_engine = create_database_engine(
+        settings, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
+    )
     context = AppContext(
         settings=settings,
         engine=create_database_engine(settings),
-        autocommit_engine=create_database_engine(
-            settings, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
-        ),
+        autocommit_engine=autocommit_engine,
+        batch_reader=BatchReader(autocommit_engine),
         events=RedisEventBus(settings),
         dispatcher=EventDispatcher(),
     )

@@ -1,23 +1,26 @@
+from collections.abc import Collection
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, func, or_, select, update
+from sqlalchemy import Row, Uuid, any_, bindparam, func, or_, select, update
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from app.models import Hub, User
 
-SELECT_ACTIVE_USER = (
+SELECT_ACTIVE_USERS = (
     select(User.id, User.hub_id, User.role, User.token_version, User.last_sync_at, Hub.time_zone)
     .join(Hub)
-    .where(User.id == bindparam("user_id"), User.active)
+    .where(User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))), User.active)
 )
 
 
-async def find_active_user(
-    connection: AsyncConnection, user_id: UUID
-) -> Row[*tuple[Any, ...]] | None:
-    return (await connection.execute(SELECT_ACTIVE_USER, {"user_id": user_id})).first()
+async def find_active_users(
+    connection: AsyncConnection, user_ids: Collection[UUID]
+) -> dict[UUID, Row[*tuple[Any, ...]]]:
+    rows = await connection.execute(SELECT_ACTIVE_USERS, {"user_ids": list(user_ids)})
+    return {row.id: row for row in rows}
 
 
 async def find_user_by_identifier(session: AsyncSession, identifier: str) -> User | None:

@@ -5,7 +5,7 @@ from uuid import UUID
 from app.core.context import AppContext
 from app.core.errors import UnauthenticatedError
 from app.core.security import decode_token
-from app.crud.users import find_active_user
+from app.crud.users import find_active_users
 from app.models.enums import Role
 
 
@@ -23,8 +23,7 @@ class Principal:
 
 async def authenticate_token(context: AppContext, token: str) -> Principal:
     claims = decode_token(token, context.settings.jwt_secret)
-    async with context.autocommit_engine.connect() as connection:
-        user = await find_active_user(connection, claims.user_id)
+    user = await context.batch_reader.read_row(find_active_users, claims.user_id)
     if user is None or user.token_version != claims.token_version:
         raise UnauthenticatedError("token is revoked")
     return Principal(*user)
